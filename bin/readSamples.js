@@ -1,0 +1,73 @@
+/** @import { Sample } from '../diary/types.js' */
+import { createReadStream, statSync } from 'node:fs';
+import { text } from 'node:stream/consumers';
+import { getSystemErrorMap } from 'node:util';
+import { Refusal } from '../diary/Refusal.js';
+
+const MAX_BYTES = 200 * 1024 * 1024;
+const FIELDS = ['lat', 'lon', 'accuracyM', 'at'];
+const ISO_TIME = /^\d{4}-\d\d-\d\d[T ]\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d:?\d\d)$/i;
+
+/** @param {unknown} value A number, or one in quotes. */
+function toNumber(value) {
+  if (typeof value === 'number') return value;
+  return typeof value === 'string' && value.trim() ? Number(value) : NaN;
+}
+
+/** A time without an offset could be in any zone, so it is not guessed at. @param {unknown} value */
+function toTime(value) {
+  if (typeof value === 'number') return Math.floor(value);
+  return typeof value === 'string' && ISO_TIME.test(value.trim()) ? Date.parse(value.trim()) : NaN;
+}
+
+/** @param {string} file */
+async function readText(file) {
+  try {
+    if (statSync(file).size > MAX_BYTES) {
+      throw new Refusal(`${file} is over 200 MB. Split it, and replay the parts in order with --db.`);
+    }
+    return await text(createReadStream(file, { highWaterMark: 2 ** 22 }));
+  } catch (error) {
+    const reason = getSystemErrorMap().get(/** @type {NodeJS.ErrnoException} */ (error).errno ?? 0)?.[1];
+    throw reason ? new Refusal(`Cannot read ${file}: ${reason}.`) : error;
+  }
+}
+
+/** @param {string} file @param {string} json */
+function parse(file, json) {
+  if (!json.trim()) throw new Refusal(`${file} is empty.`);
+  try {
+    return JSON.parse(json);
+  } catch (error) {
+    const { message } = /** @type {Error} */ (error);
+    // The parser's message can quote the file, and with it a location. Only its position is passed on.
+    const position = Number(/position (\d+)/.exec(message)?.[1]);
+    if (/end of JSON/.test(message) || position >= json.trimEnd().length) {
+      throw new Refusal(`${file} is cut off: its JSON ends too early.`);
+    }
+    const where = position ? ` (line ${json.slice(0, position).split('\n').length})` : '';
+    throw new Refusal(`${file} is not valid JSON in UTF-8${where}.`);
+  }
+}
+
+/** Every entry of a samples file. What is missing or malformed becomes NaN. @param {string} file @returns {Promise<Sample[]>} */
+export async function readSamples(file) {
+  const content = parse(file, await readText(file));
+  const entries = Array.isArray(content) ? content : content?.samples;
+  if (!Array.isArray(entries)) {
+    throw new Refusal(`${file} holds no samples: expected an array, or an object with a "samples" array.`);
+  }
+  const missing = FIELDS.filter((field) => !entries.some((entry) => entry?.[field] !== undefined));
+  // Entries that lack only their accuracy are samples, though unusable ones.
+  if (entries.length > 0 && missing.some((field) => field !== 'accuracyM')) {
+    throw new Refusal(
+      `${file} holds no samples: no entry has ${missing.map((field) => `"${field}"`).join(' or ')}.`,
+    );
+  }
+  return entries.map((entry) => ({
+    lat: toNumber(entry?.lat),
+    lon: toNumber(entry?.lon),
+    accuracyM: toNumber(entry?.accuracyM),
+    at: toTime(entry?.at),
+  }));
+}

@@ -1,0 +1,112 @@
+/**
+ * @import { Sample, Stay } from '../diary/types.js'
+ * @import { Diary } from '../store/openDiary.js'
+ */
+import { existsSync, statSync } from 'node:fs';
+import { dirname, resolve } from 'node:path';
+import { countText, dateText, durationText, relativeDayText } from '../diary/format.js';
+import { clockText, dayOf, endWall, startWall } from '../diary/localTime.js';
+import { Refusal } from '../diary/Refusal.js';
+import { sampleFault } from '../diary/samples.js';
+import { durationMin } from '../diary/stays.js';
+import { nodeEnvironment, openNodeDriver } from '../services/nodeDriver.js';
+import { openDiary } from '../store/openDiary.js';
+import { inPages } from '../store/stayQueries.js';
+import { readSamples } from './readSamples.js';
+
+/** Rewrites one line on a terminal. @param {string} status */
+function showProgress(status) {
+  if (process.stderr.isTTY) process.stderr.write(`\r\x1b[K${status}`);
+}
+
+/** @param {string} file @param {{ db?: string, json?: boolean }} options */
+export async function replay(file, { db, json }) {
+  /** @type {Diary | undefined} */
+  let diary;
+  try {
+    showProgress('Reading…');
+    const samples = await readSamples(file);
+    const path = db === undefined ? ':memory:' : diaryPath(db);
+    diary = await openDiary(() => openNodeDriver(path), nodeEnvironment, { verify: true });
+    if (!(await diary.settings()).trackingOn)
+      throw new Refusal(`Tracking is paused in ${db}, so it takes no samples.`);
+    const { touched } = await diary.record(samples, (share) =>
+      showProgress(`Recording… ${Math.floor(share * 100)}%`),
+    );
+    // A file has no "now": an ongoing stay counts up to its latest sample.
+    const seenAt = (await diary.recorderTimes()).seenAt ?? 0;
+    /** @type {Stay[]} */
+    const stays = [];
+    await inPages(diary.staysAfter, (page) =>
+      stays.push(...page.filter(({ id }) => json || touched.has(id))),
+    );
+    showProgress('');
+    reportSkipped(samples);
+    console.log(json ? asJson(stays, seenAt) : asTimeline(stays, seenAt));
+  } finally {
+    showProgress('');
+    await diary?.close();
+  }
+}
+
+/** @param {string} db */
+function diaryPath(db) {
+  const path = resolve(db);
+  if (!existsSync(dirname(path)))
+    throw new Refusal(`Cannot keep a diary in ${db}: its folder does not exist.`);
+  if (existsSync(path) && statSync(path).isDirectory()) throw new Refusal(`${db} is a folder, not a diary.`);
+  return path;
+}
+
+/** @param {Sample[]} samples */
+function reportSkipped(samples) {
+  const now = Date.now();
+  /** @type {Map<string, number>} */
+  const faults = new Map();
+  let skipped = 0;
+  for (const sample of samples) {
+    const fault = sampleFault(sample, now);
+    if (!fault) continue;
+    faults.set(fault, (faults.get(fault) ?? 0) + 1);
+    skipped += 1;
+  }
+  if (!skipped) return;
+  const reasons = [...faults].map(([fault, count]) => `${count} with ${fault}`).join(', ');
+  console.error(`Skipped ${skipped} of ${countText(samples.length, 'sample')}: ${reasons}.`);
+}
+
+/** @param {Stay[]} stays @param {number} seenAt */
+const asJson = (stays, seenAt) =>
+  JSON.stringify(
+    stays.map((stay) => ({
+      lat: stay.lat,
+      lon: stay.lon,
+      placeId: stay.placeId,
+      startAt: new Date(stay.startAt),
+      endAt: stay.endAt === null ? null : new Date(stay.endAt),
+      durationMin: durationMin(stay, seenAt),
+    })),
+    null,
+    2,
+  );
+
+/** @param {Stay[]} stays @param {number} seenAt */
+function asTimeline(stays, seenAt) {
+  if (stays.length === 0) return 'No stays were recorded or changed.';
+  let heading = '';
+  const lines = stays.flatMap((stay) => {
+    const [start, end] = [startWall(stay), endWall(stay, seenAt)];
+    const notes = [
+      dayOf(end) > dayOf(start) && `until ${relativeDayText(dayOf(end), dayOf(start))}`,
+      stay.endAt === null && 'ongoing',
+      stay.estimated && 'estimated',
+    ].filter(Boolean);
+    const label = stay.label.replace(/\p{Cc}/gu, ' ');
+    const duration = durationText(durationMin(stay, seenAt)).padStart(11);
+    const line = `  ${clockText(start)}–${clockText(end)}  ${duration}  ${label}${notes.length ? `  (${notes.join(', ')})` : ''}`;
+    const previous = heading;
+    heading = `${dateText(dayOf(start))} (${stay.timeZone})`;
+    return heading === previous ? [line] : ['', heading, line];
+  });
+  return lines.slice(1).join('\n');
+}

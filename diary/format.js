@@ -1,0 +1,55 @@
+/** @import { Day, Stay } from './types.js' */
+import { addDays, clockText, dayOf, offsetMin, startWall, wallAt, wallOf } from './localTime.js';
+
+const WEEKDAYS = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];
+const MONTHS = ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', 'Oct', 'Nov', 'Dec'];
+
+/** @param {number} value */
+const twoDigits = (value) => String(value).padStart(2, '0');
+
+/** "Tue 5 Jan 2027", without the year if `today` is in it. @param {Day} day @param {Day} [today] */
+export function dateText(day, today) {
+  const date = new Date(wallAt(day));
+  const year = today?.slice(0, 4) === day.slice(0, 4) ? '' : ` ${date.getUTCFullYear()}`;
+  return `${WEEKDAYS[date.getUTCDay()]} ${date.getUTCDate()} ${MONTHS[date.getUTCMonth()]}${year}`;
+}
+
+/** "yesterday", "next day" or the date, as seen from another day. @param {Day} day @param {Day} from */
+export function relativeDayText(day, from) {
+  if (day === addDays(from, -1)) return 'yesterday';
+  return day === addDays(from, 1) ? 'next day' : dateText(day, from);
+}
+
+/** "6 min", "2 h", "26 h 5 min". @param {number} minutes */
+export function durationText(minutes) {
+  const hours = Math.floor(minutes / 60);
+  const rest = minutes % 60;
+  if (!hours) return `${rest} min`;
+  return rest ? `${hours} h ${rest} min` : `${hours} h`;
+}
+
+/** `h:mm`, with as many hours as it takes. @param {number} minutes */
+export const hoursText = (minutes) => `${Math.floor(minutes / 60)}:${twoDigits(minutes % 60)}`;
+
+/** "UTC+05:30". @param {number} minutes */
+export const offsetText = (minutes) =>
+  `UTC${minutes < 0 ? '-' : '+'}${hoursText(Math.abs(minutes)).padStart(5, '0')}`;
+
+/** @param {number} count @param {string} noun */
+export const countText = (count, noun) => `${count} ${noun}${count === 1 ? '' : 's'}`;
+
+/** "Tue 5 Jan 2027, 22:00–07:00 next day", in the stay's own time. @param {Stay} stay @param {Day} [today] */
+export function spanText(stay, today) {
+  const start = startWall(stay);
+  const from = `${dateText(dayOf(start), today)}, ${clockText(start)}`;
+  if (stay.endAt === null) return `${from}–now`;
+  const end = wallOf(stay.endAt, stay.endOffsetMin);
+  const endDay = dayOf(end) > dayOf(start) ? ` ${relativeDayText(dayOf(end), dayOf(start))}` : '';
+  return `${from}–${clockText(end)}${endDay}`;
+}
+
+/** "Tokyo time", if a stay's clock differed from that of the viewer's zone. @param {Stay} stay @param {string} timeZone */
+export const zoneNote = (stay, timeZone) =>
+  stay.timeZone === timeZone || stay.startOffsetMin === offsetMin(stay.startAt, timeZone)
+    ? null
+    : `${stay.timeZone.replace(/.*\//, '').replaceAll('_', ' ')} time`;

@@ -1,0 +1,79 @@
+/** @import { Point } from './types.js' */
+
+const EARTH_M = 6_371_000;
+const RAD = Math.PI / 180;
+
+/** Great-circle distance. @param {Point} a @param {Point} b */
+export function distanceM(a, b) {
+  const h =
+    Math.sin(((b.lat - a.lat) * RAD) / 2) ** 2 +
+    Math.cos(a.lat * RAD) * Math.cos(b.lat * RAD) * Math.sin(((b.lon - a.lon) * RAD) / 2) ** 2;
+  return 2 * EARTH_M * Math.asin(Math.min(1, Math.sqrt(h)));
+}
+
+/**
+ * The centroid of `count` points centred on `centre`, plus `point`.
+ * Averaged as vectors, so that the date line and the poles are not special.
+ * @param {Point} centre @param {number} count @param {Point} point
+ * @returns {Point}
+ */
+export function growCentroid(centre, count, point) {
+  const turn = (point.lon - centre.lon) * RAD;
+  const ring = Math.cos(point.lat * RAD);
+  const x = count * Math.cos(centre.lat * RAD) + ring * Math.cos(turn);
+  const y = ring * Math.sin(turn);
+  const z = count * Math.sin(centre.lat * RAD) + Math.sin(point.lat * RAD);
+  return {
+    lat: Math.atan2(z, Math.sqrt(x * x + y * y)) / RAD,
+    lon: wrapLon(centre.lon + Math.atan2(y, x) / RAD),
+  };
+}
+
+/** @param {number} lon */
+export const wrapLon = (lon) => lon - 360 * Math.round(lon / 360);
+
+/** Rounds to about 10 cm. @param {Point} point @returns {Point} */
+export const roundPoint = ({ lat, lon }) => ({
+  lat: Math.round(lat * 1e6) / 1e6,
+  lon: Math.round(lon * 1e6) / 1e6,
+});
+
+/** @param {Point} point */
+export const isOnEarth = ({ lat, lon }) =>
+  Number.isFinite(lat) && Number.isFinite(lon) && Math.abs(lat) <= 90 && Math.abs(lon) <= 180;
+
+/** Half the sides, in degrees, of a box that holds the circle. @param {Point} centre @param {number} radiusM */
+export function reachDeg(centre, radiusM) {
+  const lat = radiusM / EARTH_M / RAD;
+  const nearestToPole = Math.abs(centre.lat) + lat;
+  return { lat, lon: nearestToPole >= 90 ? 180 : lat / Math.cos(nearestToPole * RAD) };
+}
+
+/**
+ * The closest of `points` within `radiusM`.
+ * @template {Point} T
+ * @param {T[]} points @param {Point} to @param {number} radiusM
+ * @returns {T | undefined}
+ */
+export const nearest = (points, to, radiusM) =>
+  points
+    .filter((point) => distanceM(point, to) <= radiusM)
+    .sort((a, b) => distanceM(a, to) - distanceM(b, to))[0];
+
+/** The label of a place that has no name. @param {Point} point */
+export const coordinatesLabel = ({ lat, lon }) => `${lat.toFixed(4)}, ${lon.toFixed(4)}`;
+
+/** The box around `points`, which crosses the date line if that is narrower. @param {Point[]} points */
+export function bounds(points) {
+  const lats = points.map(({ lat }) => lat);
+  const plain = points.map(({ lon }) => lon);
+  const shifted = plain.map((lon) => (lon < 0 ? lon + 360 : lon));
+  const width = (/** @type {number[]} */ lons) => Math.max(...lons) - Math.min(...lons);
+  const lons = width(shifted) < width(plain) - 1 ? shifted : plain;
+  return {
+    west: Math.min(...lons),
+    south: Math.min(...lats),
+    east: Math.max(...lons),
+    north: Math.max(...lats),
+  };
+}

@@ -1,0 +1,91 @@
+/**
+ * Wall-clock time in a stay's own zone. A "wall" value is an instant plus its UTC offset, so its UTC fields
+ * read as the local clock did. Nothing here relies on the JavaScript engine's zone, which Hermes caches.
+ * @import { Day, Stay } from './types.js'
+ */
+import { Refusal } from './Refusal.js';
+
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+/** No zone is farther from UTC. */
+export const MAX_OFFSET_MS = 14 * HOUR_MS;
+
+/** @type {Map<string, Intl.DateTimeFormat>} */
+const clocks = new Map();
+
+/** @param {string} timeZone */
+function clockOf(timeZone) {
+  const n = 'numeric';
+  const clock =
+    clocks.get(timeZone) ??
+    new Intl.DateTimeFormat('en-US', {
+      timeZone,
+      hourCycle: 'h23',
+      year: n,
+      month: n,
+      day: n,
+      hour: n,
+      minute: n,
+    });
+  clocks.set(timeZone, clock);
+  return clock;
+}
+
+/** Minutes east of UTC at an instant. @param {number} at @param {string} timeZone */
+export function offsetMin(at, timeZone) {
+  try {
+    const parts = clockOf(timeZone).formatToParts(at);
+    const [year, month, day, hour, minute] = ['year', 'month', 'day', 'hour', 'minute'].map((type) =>
+      Number(parts.find((part) => part.type === type)?.value),
+    );
+    return (Date.UTC(year, month - 1, day, hour % 24, minute) - floorToMinute(at)) / MINUTE_MS;
+  } catch {
+    // Hermes rejects some valid zone names. The engine's own zone is the best that is left.
+    return 0 - new Date(at).getTimezoneOffset();
+  }
+}
+
+/** @param {number} at */
+export const floorToMinute = (at) => Math.floor(at / MINUTE_MS) * MINUTE_MS;
+
+/** @param {number} at @param {number} offset Minutes east of UTC. */
+export const wallOf = (at, offset) => at + offset * MINUTE_MS;
+
+/** @param {number} at @param {string} timeZone */
+export const wallIn = (at, timeZone) => wallOf(at, offsetMin(at, timeZone));
+
+/** @param {Pick<Stay, 'startAt' | 'startOffsetMin'>} stay */
+export const startWall = (stay) => wallOf(stay.startAt, stay.startOffsetMin);
+
+/** An ongoing stay reaches to `now`. @param {Stay} stay @param {number} now */
+export const endWall = (stay, now) =>
+  stay.endAt === null
+    ? wallIn(Math.max(now, stay.startAt), stay.timeZone)
+    : wallOf(stay.endAt, stay.endOffsetMin);
+
+/**
+ * The instant at which clocks in a zone show `wall`. Of an hour that occurs twice, the one closer to `near`.
+ * @param {number} wall @param {string} timeZone @param {number} near
+ */
+export function instantOf(wall, timeZone, near) {
+  const [at] = [wall - DAY_MS, wall + DAY_MS]
+    .map((probe) => wall - offsetMin(probe, timeZone) * MINUTE_MS)
+    .filter((candidate) => wallIn(candidate, timeZone) === wall)
+    .sort((a, b) => Math.abs(a - near) - Math.abs(b - near));
+  if (at === undefined)
+    throw new Refusal(`The clocks skipped ${clockText(wall)} on that day. Pick another time.`);
+  return at;
+}
+
+/** @param {number} wall @returns {Day} */
+export const dayOf = (wall) => new Date(wall).toISOString().slice(0, 10);
+
+/** `HH:MM`. @param {number} wall */
+export const clockText = (wall) => new Date(wall).toISOString().slice(11, 16);
+
+/** The wall value of a day and an `HH:MM` time. @param {Day} day */
+export const wallAt = (day, clock = '00:00') => Date.parse(`${day}T${clock}:00Z`);
+
+/** @param {Day} day @param {number} days */
+export const addDays = (day, days) => dayOf(wallAt(day) + days * DAY_MS);

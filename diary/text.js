@@ -1,0 +1,54 @@
+import { Refusal } from './Refusal.js';
+
+export const MAX_QUERY_LENGTH = 200;
+
+// Accents, Hebrew points and Arabic vowel marks. Marks that spell a different letter, such as Indic vowel
+// signs and Japanese voicing, stay.
+const ACCENTS = /[\u0300-\u036f\u0591-\u05bd\u05bf-\u05c7\u064b-\u065f\u0670\u1ab0-\u1aff\u1dc0-\u1dff]/g;
+
+/** Letters that Unicode does not decompose, and the quotes that phone keyboards curl. @type {Record<string, string>} */
+const PLAIN = {
+  ß: 'ss',
+  ς: 'σ',
+  ı: 'i',
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ð: 'd',
+  ħ: 'h',
+  æ: 'ae',
+  œ: 'oe',
+  þ: 'th',
+  '‘': "'",
+  '’': "'",
+  '“': '"',
+  '”': '"',
+  '„': '"',
+};
+const SPECIAL = new RegExp(`[${Object.keys(PLAIN).join('')}]`, 'g');
+
+/** Text without case or accents, for matching. @param {string} text */
+export const fold = (text) =>
+  text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(ACCENTS, '')
+    .replace(SPECIAL, (letter) => PLAIN[letter])
+    .normalize('NFC');
+
+/** The folded words that a match must all contain. @param {string} query */
+export const queryWords = (query) =>
+  fold(checkLength(query, MAX_QUERY_LENGTH, 'A search'))
+    .split(/\s+/)
+    .filter(Boolean);
+
+/** Counts code points, so that an emoji is not two. @param {string} text */
+export const lengthOf = (text) => [...text].length;
+
+/** Returns the text trimmed, or refuses it. @param {string} text @param {number} max @param {string} what */
+export function checkLength(text, max, what) {
+  const trimmed = text.trim();
+  const length = lengthOf(trimmed);
+  if (length > max) throw new Refusal(`${what} can have ${max} characters at most. This one has ${length}.`);
+  return trimmed;
+}
