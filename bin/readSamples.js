@@ -17,7 +17,11 @@ function toNumber(value) {
 /** A time without an offset could be in any zone, so it is not guessed at. @param {unknown} value */
 function toTime(value) {
   if (typeof value === 'number') return Math.floor(value);
-  return typeof value === 'string' && ISO_TIME.test(value.trim()) ? Date.parse(value.trim()) : NaN;
+  const time = typeof value === 'string' ? value.trim() : '';
+  if (!ISO_TIME.test(time)) return NaN;
+  // Date.parse would take 30 February for a day in March.
+  const day = Number(time.slice(8, 10));
+  return day > 28 && new Date(time.slice(0, 10)).getUTCDate() !== day ? NaN : Date.parse(time);
 }
 
 /** @param {string} file */

@@ -9,7 +9,7 @@
  * @property {number} countedAt The latest of those.
  * @property {number} startAt
  * @property {number} endAt The last in-range sample, or the estimated departure once the visit is over.
- * @property {boolean} estimated
+ * @property {number | null} silentAt When the first silence that makes its times an estimate began.
  * @property {Sample[]} trail A candidate's samples.
  * @property {Point | null} anchor The centre at the moment when it became a stay.
  * @property {number | null} unwrittenAt The diary's bookmark in this visit; null if the user deleted it.
@@ -111,7 +111,7 @@ function step(detector, sample, ended) {
       countedAt: at,
       startAt: at,
       endAt: at,
-      estimated: false,
+      silentAt: null,
       trail: [sample],
       anchor: null,
       unwrittenAt: at,
@@ -133,7 +133,7 @@ function step(detector, sample, ended) {
 
 /** @param {Visit} visit @param {Sample} sample */
 function extend(visit, sample) {
-  visit.estimated ||= sample.at - visit.endAt > LONG_SILENCE_MS;
+  if (sample.at - visit.endAt > LONG_SILENCE_MS) visit.silentAt ??= visit.endAt;
   visit.endAt = sample.at;
   if (sample.at - visit.countedAt >= MIN_GAP_MS) {
     visit.centre = growCentroid(visit.centre, visit.count++, sample);
@@ -166,8 +166,8 @@ function estimateDeparture(visit, first) {
   const awayM = distanceM(visit.centre, first);
   const leftAt = Math.round(first.at - awayM / WALK_M_PER_MS);
   if (first.at - visit.endAt <= SILENCE_MS || awayM > WALK_LIMIT_M || leftAt <= visit.endAt) return;
+  visit.silentAt ??= visit.endAt;
   visit.endAt = leftAt;
-  visit.estimated = true;
   if (!visit.anchor) confirm(visit);
 }
 

@@ -11,9 +11,12 @@ export const MIN_STAY_MS = 5 * MINUTE_MS;
 export const MAX_ACTIVITY_LENGTH = 200;
 const MERGE_GAP_MS = 10 * MINUTE_MS;
 
-/** An ongoing stay counts up to `now`. @param {Pick<Stay, 'startAt' | 'endAt'>} stay @param {number} now */
+/**
+ * An ongoing stay counts up to `now`, and has lasted five minutes even if a screen's clock is yet to tick.
+ * @param {Pick<Stay, 'startAt' | 'endAt'>} stay @param {number} now
+ */
 export const durationMin = ({ startAt, endAt }, now) =>
-  Math.max(0, Math.floor(((endAt ?? now) - startAt) / MINUTE_MS));
+  Math.floor((endAt === null ? Math.max(MIN_STAY_MS, now - startAt) : endAt - startAt) / MINUTE_MS);
 
 /** @param {string} activity */
 export const checkActivity = (activity) => checkLength(activity, MAX_ACTIVITY_LENGTH, 'An activity');

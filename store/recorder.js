@@ -100,12 +100,17 @@ async function writeVisit(db, visit, isOver, touched) {
     (await openInGaps(db, visit, isOver, touched));
   if (!stay) return;
   touched.add(stay.id);
-  if (visit.estimated && !stay.estimated) await updateStay(db, stay, { estimated: 1 });
+  await markIfEstimated(db, stay, visit, visit.endAt);
   if (!isOver) return;
   // The whole visit gives a better centre than its first minutes did, unless the stay is more than this visit.
   const centre = stay.startAt === visit.startAt ? roundPoint(visit.centre) : undefined;
   await updateStay(db, stay, { endAt: Math.max(visit.endAt, stay.startAt + MIN_STAY_MS), ...centre });
   if (centre) await recentreNewPlace(db, stay.placeId, centre);
+}
+
+/** @param {Db} db @param {OpenStay} stay @param {Visit} visit @param {number} endAt */
+async function markIfEstimated(db, stay, { silentAt }, endAt) {
+  if (silentAt !== null && silentAt < endAt && !stay.estimated) await updateStay(db, stay, { estimated: 1 });
 }
 
 /**
@@ -131,10 +136,8 @@ async function openInGaps(db, visit, isOver, touched) {
     }
     if (next.startAt - fromAt >= MIN_STAY_MS) {
       const part = await open(db, visit, before);
-      await updateStay(db, part, {
-        endAt: next.startAt,
-        estimated: Number(visit.estimated || part.estimated === 1),
-      });
+      await markIfEstimated(db, part, visit, next.startAt);
+      await updateStay(db, part, { endAt: next.startAt });
       touched.add(part.id);
     }
     visit.unwrittenAt = next.startAt;
