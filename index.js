@@ -1,0 +1,6 @@
+// First, and on its own: a background launch must find the task defined, and should load no screen.
+import './services/locationTask';
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+
+registerRootComponent(() => createElement(require('./src/App').App));

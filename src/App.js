@@ -1,0 +1,96 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { useState } from 'react';
+import { StatusBar, StyleSheet, useColorScheme } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { PaperProvider, Snackbar, useTheme } from 'react-native-paper';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+import { Loaded } from './components/Loaded';
+import { Screen } from './components/Screen';
+import { darkTheme, lightTheme } from './components/theme';
+import { createReduxStore } from './hooks/reduxStore';
+import { useAppLife } from './hooks/useAppLife';
+import { useNotice, useNotify } from './hooks/useNotice';
+import { AddStayScreen } from './screens/AddStayScreen';
+import { ContactPickerScreen } from './screens/ContactPickerScreen';
+import { PersonSummaryScreen } from './screens/PersonSummaryScreen';
+import { PlacesListScreen } from './screens/PlacesListScreen';
+import { SearchScreen } from './screens/SearchScreen';
+import { SettingsScreen } from './screens/SettingsScreen';
+import { StayDetailScreen } from './screens/StayDetailScreen';
+import { TimelineScreen } from './screens/TimelineScreen';
+import { WelcomeScreen } from './screens/WelcomeScreen';
+
+const Stack = /** @type {ReturnType<typeof createStackNavigator<import('./hooks/useRoutes').Routes>>} */ (
+  createStackNavigator()
+);
+
+export function App() {
+  const [store] = useState(createReduxStore);
+  const isDark = useColorScheme() === 'dark';
+  return (
+    <GestureHandlerRootView style={styles.fill}>
+      <Provider store={store}>
+        <SafeAreaProvider>
+          <PaperProvider theme={isDark ? darkTheme : lightTheme}>
+            <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+            <Routes />
+            <Notice />
+          </PaperProvider>
+        </SafeAreaProvider>
+      </Provider>
+    </GestureHandlerRootView>
+  );
+}
+
+function Routes() {
+  const settings = useAppLife();
+  const { dark, colors } = useTheme();
+  if (!settings.data) {
+    return (
+      <Screen>
+        <Loaded query={settings} failure="The diary could not be opened">
+          {() => null}
+        </Loaded>
+      </Screen>
+    );
+  }
+  const base = dark ? DarkTheme : DefaultTheme;
+  return (
+    <NavigationContainer
+      theme={{ ...base, colors: { ...base.colors, background: colors.background } }}
+      documentTitle={{ enabled: false }}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: styles.fill }}>
+        {settings.data.welcomed ? (
+          <>
+            <Stack.Screen name="Timeline" component={TimelineScreen} />
+            <Stack.Screen name="StayDetail" component={StayDetailScreen} />
+            <Stack.Screen name="AddStay" component={AddStayScreen} />
+            <Stack.Screen name="ContactPicker" component={ContactPickerScreen} />
+            <Stack.Screen name="Search" component={SearchScreen} />
+            <Stack.Screen name="PersonSummary" component={PersonSummaryScreen} />
+            <Stack.Screen name="PlacesList" component={PlacesListScreen} />
+            <Stack.Screen name="Settings" component={SettingsScreen} />
+          </>
+        ) : (
+          <Stack.Screen name="Welcome" component={WelcomeScreen} />
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}
+
+function Notice() {
+  const notice = useNotice();
+  const notify = useNotify();
+  const dismiss = () => notify(null);
+  return notice ? (
+    <Snackbar key={notice} visible onDismiss={dismiss} action={{ label: 'Dismiss', onPress: dismiss }}>
+      {notice}
+    </Snackbar>
+  ) : null;
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

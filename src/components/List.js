@@ -1,0 +1,34 @@
+import { FlatList, StyleSheet } from 'react-native';
+import { MARGIN } from './theme';
+
+/**
+ * A long list that draws only what is near the screen.
+ * @template {{ id: string }} T
+ * @param {object} props
+ * @param {T[]} props.items
+ * @param {(item: T) => import('react').ReactElement} props.draw
+ * @param {() => unknown} [props.onMore]
+ * @param {import('react').ReactElement} [props.header]
+ * @param {import('react').ReactElement} [props.footer]
+ * @param {import('react').ReactElement} [props.empty]
+ */
+export function List({ items, draw, onMore, header, footer, empty }) {
+  return (
+    <FlatList
+      data={items}
+      renderItem={({ item }) => draw(item)}
+      keyExtractor={({ id }) => id}
+      onEndReached={onMore && (() => void onMore())}
+      onEndReachedThreshold={1}
+      ListHeaderComponent={header}
+      ListFooterComponent={items.length > 0 ? footer : undefined}
+      ListEmptyComponent={empty}
+      windowSize={5}
+      maxToRenderPerBatch={6}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ content: { paddingHorizontal: MARGIN, paddingBottom: MARGIN } });

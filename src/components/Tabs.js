@@ -1,0 +1,15 @@
+import { SegmentedButtons } from 'react-native-paper';
+
+/**
+ * @template {string} T
+ * @param {{ value: T, options: Record<T, string>, onChange: (value: T) => void }} props
+ */
+export function Tabs({ value, options, onChange }) {
+  const buttons = /** @type {[T, string][]} */ (Object.entries(options)).map(([option, label]) => ({
+    value: option,
+    label,
+    accessibilityLabel: label,
+    labelStyle: { fontWeight: /** @type {const} */ ('600'), paddingVertical: 5, marginHorizontal: -12 },
+  }));
+  return <SegmentedButtons value={value} onValueChange={onChange} buttons={buttons} />;
+}

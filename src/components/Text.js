@@ -1,0 +1,28 @@
+import { Text as NativeText, StyleSheet } from 'react-native';
+import { CONDENSED, useColours } from './theme';
+
+const kinds = StyleSheet.create({
+  headline: { fontSize: 26, lineHeight: 32, fontWeight: '700' },
+  title: { fontSize: 17, lineHeight: 22, fontWeight: '600' },
+  body: { fontSize: 16, lineHeight: 22 },
+  small: { fontSize: 14, lineHeight: 19, fontVariant: ['tabular-nums'] },
+  legend: {
+    fontSize: 13,
+    lineHeight: 18,
+    fontFamily: CONDENSED,
+    fontWeight: '600',
+    letterSpacing: 0.8,
+    textTransform: 'uppercase',
+  },
+});
+
+/** @param {import('react-native').TextProps & { kind?: keyof typeof kinds, tone?: keyof ReturnType<typeof useColours> }} props */
+export function Text({
+  kind = 'body',
+  tone = kind === 'small' || kind === 'legend' ? 'quiet' : 'ink',
+  style,
+  ...props
+}) {
+  const colours = useColours();
+  return <NativeText {...props} style={[kinds[kind], { color: colours[tone] }, style]} />;
+}

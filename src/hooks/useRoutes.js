@@ -1,0 +1,21 @@
+/**
+ * @typedef {object} Routes
+ * @property {undefined} Welcome
+ * @property {undefined} Timeline
+ * @property {{ id: string }} StayDetail
+ * @property {undefined} AddStay
+ * @property {{ stayId?: string }} ContactPicker
+ * @property {undefined} Search
+ * @property {{ id: string }} PersonSummary
+ * @property {undefined} PlacesList
+ * @property {undefined} Settings
+ */
+/** @template {keyof Routes} Name @typedef {import('@react-navigation/stack').StackScreenProps<Routes, Name>} ScreenProps */
+import { useNavigation } from '@react-navigation/native';
+import { useCallback } from 'react';
+
+/** Keeps its identity, so that cards need not be drawn again. */
+export function useOpenStay() {
+  const navigation = /** @type {ScreenProps<'Timeline'>['navigation']} */ (useNavigation());
+  return useCallback((/** @type {string} */ id) => navigation.navigate('StayDetail', { id }), [navigation]);
+}

@@ -1,0 +1,109 @@
+/** @import { NavigationAction } from '@react-navigation/native' */
+import { usePreventRemove } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { coordinatesLabel } from '../../diary/geo.js';
+import { ActivityField } from '../components/ActivityField';
+import { Button } from '../components/Button';
+import { Dialog } from '../components/Dialog';
+import { PeopleField } from '../components/PeopleField';
+import { PlaceChoices } from '../components/PlaceChoices';
+import { Problem } from '../components/Problem';
+import { Row } from '../components/Row';
+import { Form, Screen, Section } from '../components/Screen';
+import { SpanFields } from '../components/SpanFields';
+import { StayMap } from '../components/StayMap';
+import { Text } from '../components/Text';
+import { Toolbar } from '../components/Toolbar';
+import { useAddStay, useAddressSearch } from '../hooks/useAddStay';
+import { useClock } from '../hooks/useClock';
+import { useMapStyle } from '../hooks/useMapStyle';
+import { usePlaces } from '../hooks/usePlaces';
+
+/** @param {import('../hooks/useRoutes').ScreenProps<'AddStay'>} props */
+export function AddStayScreen({ navigation }) {
+  const form = useAddStay(useClock());
+  const { where, joins } = form;
+  const [text, setText] = useState('');
+  const search = useAddressSearch();
+  const saved = usePlaces(text);
+  const usual = usePlaces('').data?.slice(0, 1) ?? [];
+  const mapStyle = useMapStyle();
+  // A tap on the map leaves the view alone. Choosing from the list moves it.
+  const [focus, setFocus] = useState(where);
+  const [isSaved, setSaved] = useState(false);
+  const [leaving, setLeaving] = useState(/** @type {NavigationAction | null} */ (null));
+
+  usePreventRemove(form.hasInput && !isSaved, ({ data }) => setLeaving(data.action));
+  useEffect(() => {
+    if (isSaved) navigation.goBack();
+  }, [isSaved, navigation]);
+
+  const name = where && (joins?.label ?? where.label ?? coordinatesLabel(where));
+  return (
+    <Screen title="Add stay" onBack={navigation.goBack}>
+      <Form>
+        <Section title="Where">
+          <StayMap
+            mapStyle={mapStyle}
+            pins={where && name ? [{ ...where, id: 'chosen', name }] : []}
+            around={focus ? [focus] : usual}
+            onPoint={form.setWhere}
+          />
+          {where && name ? (
+            <Row
+              title={name}
+              detail={joins ? 'A saved place within 100 m' : where.address}
+              after={<Button label="Change" name="Change place" onPress={() => form.setWhere(null)} />}
+            />
+          ) : (
+            <PlaceChoices
+              text={text}
+              saved={saved}
+              search={search}
+              onType={(typed) => {
+                setText(typed);
+                search.clear();
+              }}
+              onChoose={(place) => {
+                form.setWhere(place);
+                setFocus(place);
+              }}
+            />
+          )}
+        </Section>
+        <SpanFields start={form.start} end={form.end} onChange={form.setTime} />
+        <ActivityField value={form.activity} onChangeText={form.setActivity} />
+        <PeopleField
+          people={form.people}
+          onAdd={() => navigation.navigate('ContactPicker', {})}
+          onRemove={form.removePerson}
+        />
+      </Form>
+      <Toolbar>
+        <Problem message={form.save.error} />
+        <Button
+          look="filled"
+          label="Save"
+          disabled={form.save.isBusy || isSaved}
+          onPress={async () => setSaved(await form.save.run())}
+        />
+      </Toolbar>
+      {leaving ? (
+        <Dialog
+          title="Discard this stay?"
+          confirm={{
+            label: 'Discard',
+            danger: true,
+            onPress: () => {
+              setLeaving(null);
+              navigation.dispatch(leaving);
+            },
+          }}
+          onCancel={() => setLeaving(null)}
+        >
+          <Text>It has not been saved.</Text>
+        </Dialog>
+      ) : null}
+    </Screen>
+  );
+}

@@ -1,0 +1,106 @@
+import { usePreventRemove } from '@react-navigation/native';
+import { useDeferredValue, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { Banner } from '../components/Banner';
+import { Button } from '../components/Button';
+import { ContactRow } from '../components/ContactRow';
+import { Field } from '../components/Field';
+import { List } from '../components/List';
+import { Loaded } from '../components/Loaded';
+import { Message } from '../components/Message';
+import { Screen } from '../components/Screen';
+import { Text } from '../components/Text';
+import { Toolbar } from '../components/Toolbar';
+import { useContactPicker } from '../hooks/useContactPicker';
+import { usePermission } from '../hooks/usePermissions';
+
+/** @param {import('../hooks/useRoutes').ScreenProps<'ContactPicker'>} props */
+export function ContactPickerScreen({ navigation, route }) {
+  const [text, setText] = useState('');
+  const picker = useContactPicker(route.params.stayId, useDeferredValue(text));
+  const permission = usePermission('contacts');
+
+  // Done and every way back keep the ticks. After a failed save, a second try to leave goes through.
+  const [hasFailed, setFailed] = useState(false);
+  usePreventRemove(picker.hasChanges, async ({ data }) => {
+    if ((await picker.save.run()) || hasFailed) navigation.dispatch(data.action);
+    else setFailed(true);
+  });
+
+  const denied = (
+    <>
+      <Message
+        icon="account-lock-outline"
+        title="Contacts are not allowed"
+        text="To add people to a stay, the diary needs to read your address book. Names and numbers never leave this phone."
+        action={{
+          label: 'Open settings',
+          onPress: permission.isOwn ? () => navigation.navigate('Settings') : permission.openSettings,
+        }}
+      />
+      {permission.status === 'denied' ? <Button label="Allow contacts" onPress={permission.obtain} /> : null}
+    </>
+  );
+  const empty = text.trim() ? (
+    <Message icon="magnify" title="No contact matches." text="Check the spelling, or try part of the name." />
+  ) : (
+    <Message
+      icon="account-outline"
+      title="No contacts"
+      text={
+        permission.isOwn
+          ? 'A browser cannot read your address book. Add people in the phone app.'
+          : 'Add people to your address book, then come back.'
+      }
+    />
+  );
+
+  return (
+    <Screen
+      title="Who was there?"
+      onBack={navigation.goBack}
+      action={
+        <Button
+          label={picker.count ? `Done (${picker.count})` : 'Done'}
+          name="Done"
+          onPress={navigation.goBack}
+        />
+      }
+    >
+      <Loaded query={picker.rows}>
+        {(rows) =>
+          rows === null ? (
+            denied
+          ) : (
+            <>
+              <Toolbar>
+                <Field search label="Search contacts" value={text} onChangeText={setText} />
+              </Toolbar>
+              {permission.status === 'limited' ? (
+                <Banner
+                  text="Only the contacts that you shared are listed."
+                  action={{ label: 'Share more', onPress: picker.shareMore }}
+                />
+              ) : null}
+              <List
+                items={rows}
+                empty={empty}
+                draw={({ heading, choice }) =>
+                  choice ? (
+                    <ContactRow choice={choice} checked={picker.isChecked(choice)} onToggle={picker.toggle} />
+                  ) : (
+                    <Text kind="legend" role="heading" style={styles.heading}>
+                      {heading}
+                    </Text>
+                  )
+                }
+              />
+            </>
+          )
+        }
+      </Loaded>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ heading: { paddingTop: 16 } });

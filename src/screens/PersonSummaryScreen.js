@@ -1,0 +1,82 @@
+import { StyleSheet, View } from 'react-native';
+import { dateText, hoursText } from '../../diary/format.js';
+import { dayOf, startWall, wallOf } from '../../diary/localTime.js';
+import { Avatar } from '../components/Avatar';
+import { Button } from '../components/Button';
+import { Figures } from '../components/Figures';
+import { Loaded } from '../components/Loaded';
+import { Message } from '../components/Message';
+import { Screen } from '../components/Screen';
+import { StayList } from '../components/StayList';
+import { Text } from '../components/Text';
+import { useClock } from '../hooks/useClock';
+import { usePerson } from '../hooks/usePerson';
+import { useOpenStay } from '../hooks/useRoutes';
+
+/** @param {import('../hooks/useRoutes').ScreenProps<'PersonSummary'>} props */
+export function PersonSummaryScreen({ navigation, route }) {
+  const { person, photo, stays, call } = usePerson(route.params.id);
+  const clock = useClock();
+  const openStay = useOpenStay();
+
+  /** @param {NonNullable<typeof person.data>} summary */
+  const header = (summary) => (
+    <View style={styles.summary}>
+      <View style={styles.who}>
+        <Avatar person={summary} photo={photo} size={64} />
+        <Text kind="headline" role="heading" style={styles.name}>
+          {summary.name}
+        </Text>
+      </View>
+      {call ? <Button look="filled" icon="phone" label="Call" onPress={call} /> : null}
+      <Figures
+        large
+        figures={{ Meetings: String(summary.meetCount), 'Total time': hoursText(summary.totalMin) }}
+      />
+      {summary.first && summary.lastAt !== null ? (
+        <Figures
+          figures={{
+            'First meeting': dateText(dayOf(startWall(summary.first))),
+            'Last meeting': dateText(dayOf(wallOf(summary.lastAt, summary.lastOffsetMin))),
+          }}
+        />
+      ) : (
+        <Text kind="small">A stay counts as a meeting once it has ended.</Text>
+      )}
+      <Text kind="legend" role="heading" style={styles.shared}>
+        Shared stays
+      </Text>
+    </View>
+  );
+
+  return (
+    <Screen title="Person" onBack={navigation.goBack}>
+      <Loaded query={person}>
+        {(summary) =>
+          summary ? (
+            <Loaded query={stays}>
+              {(shared) => (
+                <StayList
+                  stays={shared}
+                  clock={clock}
+                  onOpen={openStay}
+                  onMore={stays.more}
+                  header={header(summary)}
+                />
+              )}
+            </Loaded>
+          ) : (
+            <Message icon="account-outline" title="This person is no longer in any stay." />
+          )
+        }
+      </Loaded>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: 12, paddingTop: 16, paddingBottom: 6 },
+  who: { flexDirection: 'row', alignItems: 'center', gap: 16 },
+  name: { flex: 1 },
+  shared: { marginTop: 8 },
+});

@@ -1,0 +1,190 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { ProgressBar } from 'react-native-paper';
+import { Attribution } from '../components/Attribution';
+import { Button } from '../components/Button';
+import { Dialog } from '../components/Dialog';
+import { Field } from '../components/Field';
+import { Loaded } from '../components/Loaded';
+import { Problem } from '../components/Problem';
+import { Row } from '../components/Row';
+import { Form, Screen, Section } from '../components/Screen';
+import { SwitchRow } from '../components/SwitchRow';
+import { Text } from '../components/Text';
+import { usePermission } from '../hooks/usePermissions';
+import { useDeleteAll, useExport, useSetGeocoder, useSetTracking, useSettings } from '../hooks/useSettings';
+import { useTracking } from '../hooks/useTracking';
+
+const STATUS = {
+  granted: 'Allowed',
+  limited: 'Some contacts',
+  denied: 'Not allowed',
+  blocked: 'Not allowed',
+  unavailable: 'Not available on this device',
+};
+
+/** @param {import('../hooks/useRoutes').ScreenProps<'Settings'>} props */
+export function SettingsScreen({ navigation }) {
+  const setTracking = useSetTracking();
+  const { banner } = useTracking();
+  const location = usePermission('location');
+  return (
+    <Screen title="Settings" onBack={navigation.goBack}>
+      <Loaded query={useSettings()}>
+        {({ trackingOn, geocoderUrl }) => (
+          <Form>
+            <Section title="Recording">
+              <View>
+                <SwitchRow
+                  title="Tracking"
+                  detail={banner?.text}
+                  value={trackingOn}
+                  onChange={setTracking.run}
+                />
+                <Row title="Minimum stay" value="5 min" />
+              </View>
+            </Section>
+            <Section title="Permissions">
+              <View>
+                <PermissionRow name="location" title="Location" />
+                {location.isUsable ? (
+                  <PermissionRow name="always" title="Location in the background" />
+                ) : null}
+                <PermissionRow name="contacts" title="Contacts" />
+                <PermissionRow name="phone" title="Phone" />
+              </View>
+            </Section>
+            <Geocoder stored={geocoderUrl} />
+            <Section title="Your data">
+              <Text kind="small">
+                The diary lives only on this device. It has no backup, so export it now and then.
+              </Text>
+              <Export />
+              <DeleteAll onDeleted={() => navigation.popTo('Timeline')} />
+            </Section>
+            <Attribution />
+          </Form>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}
+
+/** @param {{ name: Parameters<typeof usePermission>[0], title: string }} props */
+function PermissionRow({ name, title }) {
+  const { status, isUsable, isOwn, obtain, withdraw } = usePermission(name);
+  const detail = status && STATUS[status];
+  if (isOwn)
+    return (
+      <SwitchRow
+        title={title}
+        detail={detail}
+        value={isUsable}
+        onChange={(isOn) => (isOn ? obtain() : withdraw())}
+      />
+    );
+  const verb = isUsable ? 'Change' : 'Allow';
+  return (
+    <Row
+      title={title}
+      detail={detail}
+      after={
+        status && status !== 'unavailable' ? (
+          <Button label={verb} name={`${verb}: ${title}`} onPress={obtain} />
+        ) : null
+      }
+    />
+  );
+}
+
+/** @param {{ stored: string }} props */
+function Geocoder({ stored }) {
+  const [draft, setDraft] = useState(/** @type {string | null} */ (null));
+  const change = useSetGeocoder();
+  async function save() {
+    if (draft !== null && (await change.run(draft))) setDraft(null);
+  }
+  return (
+    <Section>
+      <Field
+        label="Geocoder address"
+        inputMode="url"
+        autoCapitalize="none"
+        autoCorrect={false}
+        value={draft ?? stored}
+        onChangeText={setDraft}
+        onSubmitEditing={save}
+        error={change.error}
+        hint="This Nominatim server gets the coordinates of each new place, and your address searches. Leave it empty for OpenStreetMap’s own."
+      />
+      {draft === null ? null : <Button look="filled" label="Save address" onPress={save} />}
+    </Section>
+  );
+}
+
+function Export() {
+  const { run, isBusy, share, error } = useExport();
+  return (
+    <>
+      <Button
+        look="outlined"
+        icon="tray-arrow-up"
+        label={isBusy ? `Exporting… ${Math.round(share * 100)}%` : 'Export CSV'}
+        onPress={run}
+      />
+      {isBusy ? (
+        <View>
+          <ProgressBar animatedValue={share} aria-label="Export progress" />
+        </View>
+      ) : null}
+      <Problem message={error} />
+    </>
+  );
+}
+
+/** @param {{ onDeleted: () => void }} props */
+function DeleteAll({ onDeleted }) {
+  /** The confirmation so far, or null while the dialog is closed. */
+  const [typed, setTyped] = useState(/** @type {string | null} */ (null));
+  const { run, isBusy, error } = useDeleteAll();
+  async function confirm() {
+    if (!(await run())) return;
+    setTyped(null);
+    onDeleted();
+  }
+  return (
+    <>
+      <Button
+        danger
+        look="outlined"
+        icon="delete-outline"
+        label="Delete all data"
+        onPress={() => setTyped('')}
+      />
+      {typed === null ? null : (
+        <Dialog
+          title="Delete all data?"
+          confirm={{
+            label: isBusy ? 'Deleting…' : 'Delete everything',
+            danger: true,
+            disabled: isBusy || typed.trim().toUpperCase() !== 'DELETE',
+            onPress: confirm,
+          }}
+          onCancel={() => setTyped(null)}
+        >
+          <Text>
+            Every stay, place, person and location sample is erased from this device. This cannot be undone.
+          </Text>
+          <Field
+            label="Type DELETE to confirm"
+            autoCapitalize="characters"
+            autoCorrect={false}
+            value={typed}
+            onChangeText={setTyped}
+            error={error}
+          />
+        </Dialog>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,132 @@
+import { useState } from 'react';
+import { countText, durationText, spanText, zoneNote } from '../../diary/format.js';
+import { endWall, startWall } from '../../diary/localTime.js';
+import { durationMin } from '../../diary/stays.js';
+import { ActivityField } from '../components/ActivityField';
+import { Attribution } from '../components/Attribution';
+import { Button } from '../components/Button';
+import { Dialog } from '../components/Dialog';
+import { Field } from '../components/Field';
+import { Loaded } from '../components/Loaded';
+import { Message } from '../components/Message';
+import { PeopleField } from '../components/PeopleField';
+import { Problem } from '../components/Problem';
+import { Form, Screen, Section } from '../components/Screen';
+import { SpanFields } from '../components/SpanFields';
+import { StayMap, pinsOf } from '../components/StayMap';
+import { Text } from '../components/Text';
+import { useClock } from '../hooks/useClock';
+import { useMapStyle } from '../hooks/useMapStyle';
+import { useStay, useStayEdits } from '../hooks/useStay';
+
+/** @typedef {import('../hooks/useRoutes').ScreenProps<'StayDetail'>} Props */
+
+const NO_ADDRESS = {
+  pending: 'The address has not been looked up yet.',
+  failed: 'The address look-up failed. You can name this place yourself.',
+  done: '',
+};
+
+/** @param {Props} props */
+export function StayDetailScreen({ navigation, route }) {
+  return (
+    <Screen title="Stay" onBack={navigation.goBack}>
+      <Loaded query={useStay(route.params.id)}>
+        {(detail) =>
+          detail ? (
+            <Detail {...detail} navigation={navigation} />
+          ) : (
+            <Message icon="map-marker-off-outline" title="This stay is no longer in the diary." />
+          )
+        }
+      </Loaded>
+    </Screen>
+  );
+}
+
+/** @param {NonNullable<ReturnType<typeof useStay>['data']> & Pick<Props, 'navigation'>} props */
+function Detail({ stay, place, previous, next, navigation }) {
+  const clock = useClock();
+  const edits = useStayEdits(stay);
+  const mapStyle = useMapStyle();
+  const [isDeleting, setDeleting] = useState(false);
+  const duration = [durationText(durationMin(stay, clock.now)), stay.endAt === null && 'so far']
+    .filter(Boolean)
+    .join(' ');
+  const zone = zoneNote(stay, clock.timeZone);
+
+  async function remove() {
+    setDeleting(false);
+    if (await edits.remove.run()) navigation.goBack();
+  }
+
+  return (
+    <Form>
+      <StayMap mapStyle={mapStyle} pins={pinsOf([stay])} />
+      <Section>
+        <Field label="Place name" {...edits.label} />
+        <Text selectable>{stay.address ?? NO_ADDRESS[place.geocodeStatus]}</Text>
+        <Text kind="small">
+          The name belongs to the place, so a rename shows on all its visits (
+          {countText(place.visitCount, 'visit')} so far).
+        </Text>
+      </Section>
+      <Section>
+        <SpanFields
+          start={startWall(stay)}
+          end={endWall(stay, clock.now)}
+          isOngoing={stay.endAt === null}
+          onChange={edits.setTime.run}
+        />
+        <Problem message={edits.setTime.error} />
+        <Text kind="title">{zone ? `${duration} · ${zone}` : duration}</Text>
+        {stay.estimated ? (
+          <Text kind="small">Times estimated: the phone gave no location for part of this stay.</Text>
+        ) : null}
+      </Section>
+      <ActivityField {...edits.activity} />
+      <PeopleField
+        people={stay.people}
+        onAdd={() => navigation.navigate('ContactPicker', { stayId: stay.id })}
+        onRemove={edits.removePerson.run}
+      />
+      {previous || next ? (
+        <Section title="Same place, minutes apart">
+          {previous ? (
+            <Button
+              look="outlined"
+              icon="call-merge"
+              label="Merge with previous stay"
+              onPress={() => edits.merge.run('previous')}
+            />
+          ) : null}
+          {next ? (
+            <Button
+              look="outlined"
+              icon="call-merge"
+              label="Merge with next stay"
+              onPress={() => edits.merge.run('next')}
+            />
+          ) : null}
+          <Problem message={edits.merge.error} />
+        </Section>
+      ) : null}
+      <Section>
+        <Button danger icon="delete-outline" label="Delete stay" onPress={() => setDeleting(true)} />
+        <Attribution />
+      </Section>
+      {isDeleting ? (
+        <Dialog
+          title="Delete this stay?"
+          confirm={{ label: 'Delete', danger: true, onPress: remove }}
+          onCancel={() => setDeleting(false)}
+        >
+          <Text>
+            {stay.label}, {spanText(stay, clock.today)}. Its activity and its meetings go with it. This cannot
+            be undone.
+          </Text>
+        </Dialog>
+      ) : null}
+    </Form>
+  );
+}

@@ -1,0 +1,101 @@
+import { useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { FAB } from 'react-native-paper';
+import { Attribution } from '../components/Attribution';
+import { Banner } from '../components/Banner';
+import { Button } from '../components/Button';
+import { DayHeadline } from '../components/DayHeadline';
+import { DayRail } from '../components/DayRail';
+import { IconButton } from '../components/IconButton';
+import { Loaded } from '../components/Loaded';
+import { Message } from '../components/Message';
+import { Screen } from '../components/Screen';
+import { StayMap, pinsOf } from '../components/StayMap';
+import { MARGIN } from '../components/theme';
+import { TrackingChip } from '../components/TrackingChip';
+import { useClock } from '../hooks/useClock';
+import { useDay } from '../hooks/useDay';
+import { useMapStyle } from '../hooks/useMapStyle';
+import { useOpenStay } from '../hooks/useRoutes';
+import { useTracking } from '../hooks/useTracking';
+
+/** @param {import('../hooks/useRoutes').ScreenProps<'Timeline'>} props */
+export function TimelineScreen({ navigation }) {
+  const clock = useClock();
+  const { day, stays, hasNext, show } = useDay(clock.today);
+  const { chip, banner } = useTracking();
+  const [showsMap, setShowsMap] = useState(false);
+  const mapStyle = useMapStyle(showsMap);
+  const openStay = useOpenStay();
+  const openSettings = () => navigation.navigate('Settings');
+
+  return (
+    <Screen>
+      <View style={styles.bar}>
+        <View style={styles.status}>
+          {chip ? <TrackingChip chip={chip} onPress={openSettings} /> : null}
+          {day === clock.today ? null : (
+            <Button label="Today" name="Go to today" onPress={() => show(clock.today)} />
+          )}
+        </View>
+        <IconButton
+          icon={showsMap ? 'map' : 'map-outline'}
+          label={showsMap ? 'Hide map' : 'Show map'}
+          active={showsMap}
+          onPress={() => setShowsMap(!showsMap)}
+        />
+        <IconButton icon="magnify" label="Search" onPress={() => navigation.navigate('Search')} />
+        <IconButton icon="cog-outline" label="Settings" onPress={openSettings} />
+      </View>
+      <DayHeadline day={day} today={clock.today} hasNext={hasNext} onChange={show} />
+      {showsMap ? (
+        <View style={styles.map}>
+          <StayMap mapStyle={mapStyle} pins={pinsOf(stays.data ?? [], true)} onPin={openStay} />
+        </View>
+      ) : null}
+      <View style={styles.fill}>
+        <ScrollView key={day}>
+          {banner ? <Banner {...banner} /> : null}
+          <Loaded query={stays}>
+            {(list) =>
+              list.length === 0 ? (
+                <Message
+                  icon="map-marker-path"
+                  title="No stays recorded for this day yet."
+                  text="A stay appears once you have been somewhere for five minutes. You can also add one with +."
+                />
+              ) : (
+                <View style={styles.day}>
+                  <DayRail day={day} stays={list} clock={clock} numbered={showsMap} onOpen={openStay} />
+                  <Attribution />
+                </View>
+              )
+            }
+          </Loaded>
+        </ScrollView>
+        <FAB
+          icon="plus"
+          mode="flat"
+          accessibilityLabel="Add stay"
+          onPress={() => navigation.navigate('AddStay')}
+          style={styles.add}
+        />
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    paddingLeft: MARGIN,
+    paddingRight: 4,
+    paddingTop: 4,
+  },
+  status: { flex: 1, flexDirection: 'row', flexWrap: 'wrap' },
+  map: { paddingHorizontal: MARGIN, paddingBottom: 8 },
+  day: { paddingHorizontal: MARGIN, paddingTop: 4, paddingBottom: 80 },
+  add: { position: 'absolute', right: MARGIN, bottom: MARGIN },
+});

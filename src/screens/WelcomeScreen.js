@@ -1,0 +1,66 @@
+import { Button } from '../components/Button';
+import { Contours } from '../components/Contours';
+import { Form, Screen, Section } from '../components/Screen';
+import { Text } from '../components/Text';
+import { Toolbar } from '../components/Toolbar';
+import { useWelcome } from '../hooks/useWelcome';
+
+const STEPS = {
+  location: {
+    legend: '1 of 3 · Location',
+    icon: 'map-marker',
+    title: 'A diary that writes itself',
+    text: 'With your precise location, every stay of five minutes or more appears on your Timeline. If you skip this, you can add stays yourself.',
+    privacy:
+      'To name a new place, its coordinates go to OpenStreetMap’s Nominatim, as do addresses that you search for. The map provider sees which area a map shows. Nothing else leaves this phone, and there is no backup.',
+  },
+  always: {
+    legend: '1 of 3 · Location, second step',
+    icon: 'map-marker-path',
+    title: 'Record while the app is closed',
+    text: 'Choose “Always” or “Allow all the time” next, and the diary uses your location in the background. If you skip this, it records only while it is open.',
+    privacy: 'Your location samples stay on this phone, and are deleted after 7 days.',
+  },
+  contacts: {
+    legend: '2 of 3 · Contacts',
+    icon: 'account-multiple',
+    title: 'Remember who was there',
+    text: 'With your contacts, you can add people to a stay and see how much time you have spent together.',
+    privacy: 'Nothing. Names and numbers stay on this phone.',
+  },
+  phone: {
+    legend: '3 of 3 · Phone',
+    icon: 'phone',
+    title: 'Call from your history',
+    text: 'This puts a Call button beside the people you have met. It opens your dialer, and never calls by itself.',
+    privacy: 'Nothing. The diary does not read your calls.',
+  },
+};
+
+export function WelcomeScreen() {
+  const { step, allow, skip, isBusy } = useWelcome();
+  const { legend, icon, title, text, privacy } = STEPS[step];
+  return (
+    <Screen>
+      <Form>
+        <Contours icon={icon} />
+        <Section>
+          <Text kind="legend" tone="accent">
+            {legend}
+          </Text>
+          <Text kind="headline" role="heading">
+            {title}
+          </Text>
+          <Text>{text}</Text>
+        </Section>
+        <Section title="What leaves the phone">
+          <Text kind="small">{privacy}</Text>
+        </Section>
+      </Form>
+      <Toolbar>
+        <Button look="filled" label="Allow" onPress={allow} disabled={isBusy} />
+        <Button label="Skip" onPress={skip} />
+      </Toolbar>
+    </Screen>
+  );
+}
