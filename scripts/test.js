@@ -1,0 +1,47 @@
+/** Every check, in turn. All of them run, and any failure fails the whole. */
+import { readdirSync } from 'node:fs';
+import { join } from 'node:path';
+import { ROOT, bundle, install, run, runTool } from './run.js';
+
+await install();
+const { chromiumPath } = await import('./chromium.js');
+
+/** @param {string} folder */
+function nodeTests(folder) {
+  const files = readdirSync(join(ROOT, folder)).filter((name) => name.endsWith('.test.js'));
+  return run(process.execPath, [
+    '--test',
+    '--test-reporter=spec',
+    ...files.map((name) => join(folder, name)),
+  ]);
+}
+
+/** @type {Record<string, () => Promise<unknown>>} */
+const STEPS = {
+  Format: () => runTool('prettier/bin/prettier.cjs', ['--check', '.']),
+  ESLint: () => runTool('eslint/bin/eslint.js', ['--max-warnings=0', '.']),
+  Types: () => runTool('typescript/bin/tsc', []),
+  'Jest: Node, iOS and Android': () => runTool('jest/bin/jest.js', []),
+  async 'Bundles and native projects'() {
+    for (const platform of /** @type {const} */ (['web', 'android', 'ios'])) await bundle(platform);
+    await nodeTests('test/build');
+  },
+  async Browser() {
+    await chromiumPath();
+    await nodeTests('test/browser');
+  },
+};
+
+const failed = [];
+for (const [name, step] of Object.entries(STEPS)) {
+  console.log(`\n== ${name}`);
+  try {
+    await step();
+  } catch (error) {
+    console.error(String(error));
+    failed.push(name);
+  }
+}
+if (failed.length > 0) console.error(`\nFailed: ${failed.join('; ')}`);
+console.log(`\nSteps: ${Object.keys(STEPS).length - failed.length} passed, ${failed.length} failed`);
+process.exitCode = Number(failed.length > 0);

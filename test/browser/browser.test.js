@@ -1,0 +1,160 @@
+import assert from 'node:assert/strict';
+import { EVENING, MORNING, addStay, back, setUp, stayAt } from '../journeys/steps.js';
+import { HOME } from '../support/samples.js';
+import { MAP_HOST, browserTest } from './browserUser.js';
+
+const DEMO = { ...EVENING, path: '/?demo' };
+
+browserTest(
+  'the demo is a separate diary with a named week, people and a map, and uses no network',
+  DEMO,
+  async (user) => {
+    await user.count('Tracking: On');
+    await user.count(/^Home, .*–now/);
+    await user.tap('Previous day');
+    await user.tap('Show map');
+    await user.see('3, 5');
+    await user.tap('Pin: Little Noodle Bar');
+    await user.type('Activity', 'Dumplings');
+    await user.count('Remove Aiko Specimen');
+    await back(user);
+    await user.count(/Dumplings$/);
+    await user.restart();
+    await user.tap('Previous day');
+    await user.count(/Dumplings$/);
+    assert.deepEqual(user.requests(), []);
+    await user.page.goto(new URL('/', user.page.url()).href);
+    await user.see('A diary that writes itself');
+  },
+);
+
+browserTest(
+  'a second tab is told of the first, harms nothing, and opens once the first is closed',
+  EVENING,
+  async (user) => {
+    await setUp(user);
+    await addStay(user, '10:00', '11:00');
+    const second = await user.page.context().newPage();
+    await second.goto(user.page.url());
+    await second.getByText('The diary is open in another tab').waitFor();
+    await user.page.bringToFront();
+    await addStay(user, '12:00', '13:00');
+    await user.page.close();
+    await second.getByRole('button', { name: 'Retry' }).click();
+    for (const name of [/10:00–11:00/, /12:00–13:00/]) await second.getByRole('button', { name }).waitFor();
+  },
+);
+
+browserTest(
+  'without location it is manual-only, with a banner',
+  { ...EVENING, context: { permissions: [] } },
+  async (user) => {
+    await setUp(user, { skip: ['location'] });
+    await user.count('Tracking: No permission');
+    await user.see(/^Location is not allowed/);
+    await addStay(user, '10:00', '11:00');
+    await user.count(/10:00–11:00/);
+  },
+);
+
+browserTest(
+  'positions too coarse to record are named, and the chip does not say On',
+  { ...MORNING, context: { geolocation: { latitude: 47, longitude: 9, accuracy: 3000 } } },
+  async (user) => {
+    await setUp(user);
+    await user.count('Tracking: Paused');
+    await user.see(/^No precise location/);
+    await user.moveTo(HOME);
+    await user.count('Tracking: On');
+  },
+);
+
+browserTest('a reload ends the ongoing stay at its last sample', MORNING, async (user) => {
+  await setUp(user);
+  await stayAt(user, HOME, 6);
+  await user.count(/09:01–now/);
+  await user.restart({ now: MORNING.now + 3_600_000 });
+  await user.count(/09:01–09:07/);
+});
+
+browserTest('a tap on the map picks the point of a new stay', EVENING, async (user) => {
+  await setUp(user);
+  await user.tap('Add stay');
+  await user.page.locator('canvas').click();
+  await user.count(/^Pin: -?\d+\.\d{4}, /);
+  await user.tap('Save');
+  await user.count(/^Café Lindwurm, \d/);
+});
+
+const TILED = {
+  version: 8,
+  sources: { tiles: { type: 'vector', tiles: [`${MAP_HOST}/{z}/{x}/{y}.pbf`] } },
+  layers: [{ id: 'roads', type: 'line', source: 'tiles', 'source-layer': 'roads' }],
+};
+
+for (const [missing, style] of [
+  ['style', null],
+  ['tiles', TILED],
+]) {
+  browserTest(`with no ${missing} the map says so, and the list works`, EVENING, async (user) => {
+    await user.page
+      .context()
+      .route(`${MAP_HOST}/**`, (route) =>
+        style && route.request().url().includes('/styles/') ? route.fulfill({ json: style }) : route.abort(),
+      );
+    await setUp(user);
+    await addStay(user, '10:00', '11:00');
+    await user.tap('Show map');
+    await user.see('Map unavailable');
+    await user.tap(/10:00–11:00/);
+    await user.count('Delete stay');
+  });
+}
+
+browserTest(
+  'no screen is wider than 320 px, and every control has a name and a thumb’s size',
+  { ...DEMO, context: { viewport: { width: 320, height: 568 }, colorScheme: 'dark' } },
+  async (user) => {
+    const faults = (controls) =>
+      controls
+        .filter((control) => !control.closest('[aria-hidden=true]:not(input), .maplibregl-ctrl'))
+        .map((control) => [
+          control.getAttribute('aria-label') ?? control.textContent,
+          control.getBoundingClientRect(),
+        ])
+        .filter(
+          ([name, box]) =>
+            box.width > 0 && (!name || box.height < 44 || box.width < 44 || box.left < 0 || box.right > 320),
+        )
+        .map(([name]) => name);
+    const tour = [
+      'Previous day',
+      /^Northlight/,
+      'Add people',
+      'Back',
+      'Back',
+      'Add stay',
+      'Back',
+      'Search',
+      'All places',
+      'Back',
+      'People',
+      /^Mira Example, /,
+      'Back',
+      'Back',
+      'Settings',
+    ];
+    for (const next of tour) {
+      await user.tap(next);
+      await user.page.getByLabel('Loading').waitFor({ state: 'detached' });
+      await user.until(async () =>
+        assert.deepEqual(
+          await user.page
+            .locator('button, input, textarea, [role=checkbox], [role=switch]')
+            .evaluateAll(faults),
+          [],
+        ),
+      );
+    }
+  },
+);

@@ -1,0 +1,150 @@
+/** The journeys' user, in Chromium with the exported web build. phone/phoneUser.js has the same methods. */
+import assert from 'node:assert/strict';
+import { readFileSync } from 'node:fs';
+import { after, before, test } from 'node:test';
+import { launchChromium } from '../../scripts/chromium.js';
+import { serve } from '../../scripts/serve.js';
+import { eventually } from '../support/eventually.js';
+import { geocoderStandIn } from '../support/geocoderStandIn.js';
+import { MIN } from '../support/samples.js';
+
+export const MAP_HOST = 'https://tiles.openfreemap.org';
+const BLANK_STYLE = { version: 8, sources: {}, layers: [{ id: 'land', type: 'background' }] };
+
+let browser, site;
+before(async () => {
+  [browser, site] = await Promise.all([launchChromium(), serve('dist/web', 0)]);
+});
+after(async () => {
+  await browser.close();
+  site.server.close();
+});
+
+function pageSetUp() {
+  window.addressBook = JSON.parse(localStorage.getItem('addressBook'));
+  // Playwright's clock does not reach a position's timestamp.
+  window.fixes = 0;
+  Object.defineProperty(window.GeolocationPosition.prototype, 'timestamp', {
+    get: () => (window.fixes++, Date.now()),
+  });
+  window.dialled = [];
+  const open = window.open.bind(window);
+  window.open = (url, ...rest) => (url.startsWith('tel:') ? window.dialled.push(url) : open(url, ...rest));
+  window.navigation.addEventListener('navigate', (event) => {
+    if (!event.destination.url.startsWith('tel:')) return;
+    event.preventDefault();
+    window.dialled.push(event.destination.url);
+  });
+}
+
+async function readStoredFiles() {
+  const folder = await (await navigator.storage.getDirectory()).getDirectoryHandle('expo-sqlite');
+  const files = await Array.fromAsync(folder.values());
+  return (await Promise.all(files.map(async (file) => (await file.getFile()).text()))).join('');
+}
+
+async function browserUser({ now, timeZone = 'UTC', contacts = [], path = '/', context: contextOptions }) {
+  const geocoder = await geocoderStandIn();
+  const storageState = {
+    cookies: [],
+    origins: [{ origin: site.url, localStorage: [{ name: 'addressBook', value: JSON.stringify(contacts) }] }],
+  };
+  const context = await browser.newContext({
+    viewport: { width: 390, height: 844 },
+    permissions: ['geolocation'],
+    storageState,
+    ...contextOptions,
+  });
+  context.setDefaultTimeout(20_000);
+  const [requests, errors] = [[], []];
+  context.on(
+    'request',
+    (request) =>
+      request.url().startsWith(site.url) ||
+      request.url().startsWith('blob:') ||
+      requests.push(`${request.url()} ${JSON.stringify([request.headers(), request.postData()])}`),
+  );
+  // Answered inside the browser, which cannot resolve any outside name.
+  await context.route(`${MAP_HOST}/**`, (route) => route.fulfill({ json: BLANK_STYLE }));
+  await context.clock.install({ time: now });
+  await context.addInitScript(pageSetUp);
+  const page = await context.newPage();
+  page.on('pageerror', (error) => errors.push(error.message));
+  page.on(
+    'console',
+    (message) => message.text().startsWith('Unexpected error') && errors.push(message.text()),
+  );
+  const session = await context.newCDPSession(page);
+  await session.send('Emulation.setTimezoneOverride', { timezoneId: timeZone });
+  await page.goto(site.url + path);
+
+  const controls = (name) =>
+    ['button', 'checkbox', 'switch', 'radio', 'img', 'group']
+      .map((role) => page.getByRole(role, { name, exact: true }))
+      .reduce((all, one) => all.or(one));
+  const field = (label) => page.getByRole('textbox', { name: label, exact: true });
+
+  const user = {
+    page,
+    geocoder,
+    errors,
+    until: eventually,
+    requests: () => requests,
+    dialled: () => page.evaluate(() => window.dialled),
+    tap: (name) => controls(name).first().click(),
+    type: (label, text) => field(label).fill(text),
+    valueOf: (label) => field(label).inputValue(),
+    see: (text) => page.getByText(text, { exact: true }).filter({ visible: true }).first().waitFor(),
+    count: (name, count = 1) =>
+      eventually(async () => assert.equal(await controls(name).count(), count, `${count} × ${name}`)),
+    async pick(name, day, time) {
+      await user.tap(name);
+      await page.getByLabel('Date', { exact: true }).fill(day);
+      if (time) await page.getByLabel('Time', { exact: true }).fill(time);
+      await user.tap('OK');
+    },
+    async moveTo({ lat, lon }, minutes = 1) {
+      const fixes = await page.evaluate(() => window.fixes);
+      await user.passTime(minutes);
+      await context.setGeolocation({ latitude: lat, longitude: lon, accuracy: 15 });
+      await eventually(async () =>
+        assert.ok((await page.evaluate(() => window.fixes)) > fixes, 'the app takes the position'),
+      );
+    },
+    wait: (minutes) => context.clock.fastForward(minutes * MIN),
+    passTime: async (minutes) =>
+      context.clock.setSystemTime((await page.evaluate(() => Date.now())) + minutes * MIN),
+    storedBytes: () => page.evaluate(readStoredFiles),
+    setOnline: (isOnline) => context.setOffline(!isOnline),
+    async restart({ now: later, timeZone: zone, contacts: book } = {}) {
+      if (book)
+        await page.evaluate((json) => localStorage.setItem('addressBook', json), JSON.stringify(book));
+      await context.setGeolocation(null);
+      if (zone) await session.send('Emulation.setTimezoneOverride', { timezoneId: zone });
+      if (later) await context.clock.setSystemTime(later);
+      await page.reload();
+      await user.count(/^Tracking: /);
+    },
+    async exportCsv() {
+      const [download] = await Promise.all([page.waitForEvent('download'), user.tap('Export CSV')]);
+      return readFileSync(await download.path(), 'utf8');
+    },
+    async close() {
+      await context.close();
+      geocoder.close();
+    },
+  };
+  return user;
+}
+
+/** A test whose user is always cleaned up, and in which the app logs no error. */
+export const browserTest = (title, options, journey) =>
+  test(title, async () => {
+    const user = await browserUser(options);
+    try {
+      await journey(user);
+      assert.deepEqual(user.errors, []);
+    } finally {
+      await user.close();
+    }
+  });

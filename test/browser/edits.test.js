@@ -1,0 +1,4 @@
+import { edits } from '../journeys/edits.js';
+import { browserTest } from './browserUser.js';
+
+edits(browserTest);

@@ -1,0 +1,4 @@
+import { people } from '../journeys/people.js';
+import { browserTest } from './browserUser.js';
+
+people(browserTest);

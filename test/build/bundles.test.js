@@ -1,0 +1,50 @@
+import assert from 'node:assert/strict';
+import { execFileSync } from 'node:child_process';
+import {
+  mkdirSync,
+  mkdtempSync,
+  readFileSync,
+  readdirSync,
+  rmSync,
+  symlinkSync,
+  writeFileSync,
+} from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join, resolve } from 'node:path';
+import { test } from 'node:test';
+import { HOME, at, visit } from '../support/samples.js';
+import { bytesIn } from '../support/testDiary.js';
+
+const HERMES_MAGIC = 'c61fbc03c103191f';
+
+for (const platform of ['android', 'ios']) {
+  test(`the ${platform} bundle is Hermes bytecode with the location task, and without the demo or MapLibre`, () => {
+    const folder = `dist/${platform}/_expo/static/js/${platform}`;
+    const [bundle, ...others] = readdirSync(folder).map((name) => readFileSync(join(folder, name)));
+    assert.deepEqual([bundle.toString('hex', 0, 8), others], [HERMES_MAGIC, []]);
+    assert.deepEqual(
+      ['record-location', 'Exampleton', 'maplibre-gl-worker'].map((text) => bundle.includes(text)),
+      [true, false, false],
+    );
+    assert.ok(bytesIn('dist/web/_expo').includes('Exampleton'));
+  });
+}
+
+test('the packed command runs with only its own dependencies', () => {
+  const folder = mkdtempSync(join(tmpdir(), 'lifelog-pack-'));
+  const run = (command, args, cwd) => execFileSync(command, args, { cwd, encoding: 'utf8' }).trim();
+  run('tar', ['xzf', run('npm', ['pack', '--silent', '--pack-destination', folder])], folder);
+  const { bin, dependencies } = JSON.parse(readFileSync(join(folder, 'package/package.json'), 'utf8'));
+  mkdirSync(join(folder, 'node_modules'));
+  for (const name of Object.keys(dependencies))
+    symlinkSync(resolve('node_modules', name), join(folder, 'node_modules', name));
+  writeFileSync(join(folder, 'day.json'), JSON.stringify(visit(HOME, at('09:00'), at('09:30'))));
+  const output = run(join(folder, 'package', bin.lifelog), ['replay', 'day.json'], folder);
+  rmSync(folder, { recursive: true });
+  assert.match(output, /30 min {2}47\.3000, 9\.6000/);
+});
+
+test('the app and the package have one version', () => {
+  const json = (path) => JSON.parse(readFileSync(path, 'utf8'));
+  assert.equal(json('app.json').expo.version, json('package.json').version);
+});

@@ -1,0 +1,93 @@
+import assert from 'node:assert/strict';
+import { ADA, BEN, EVENING, addStay, back, openPeople, setUp } from './steps.js';
+
+async function meetAdaThen(user, contacts) {
+  await setUp(user);
+  await addStay(user, '10:00', '10:30', { people: ['Ada'] });
+  await user.restart({ contacts });
+}
+
+async function expectCall(user, row, url) {
+  await user.tap(row);
+  await user.tap('Call');
+  await user.until(async () => assert.equal((await user.dialled()).at(-1), url));
+  await back(user);
+}
+
+/** Changes in the address book, and calls. */
+export function people(test) {
+  test('a renamed contact keeps their history', EVENING, async (user) => {
+    await meetAdaThen(user, [{ ...ADA, name: 'Adelheid Neu' }]);
+    await user.count(/with Adelheid Neu$/);
+    await addStay(user, '12:00', '12:45', { people: ['Adelheid'] });
+    await openPeople(user);
+    await user.count(/^Adelheid Neu, 2 meetings/);
+  });
+
+  test('a renumbered contact keeps their history, and the new number is dialled', EVENING, async (user) => {
+    await meetAdaThen(user, [{ ...ADA, phones: ['202 555 0199'] }]);
+    await addStay(user, '12:00', '12:45', { people: ['Ada'] });
+    await openPeople(user);
+    await expectCall(user, /^Ada Probe, 2 meetings/, 'tel:2025550199');
+  });
+
+  test('a deleted contact keeps their name', EVENING, async (user) => {
+    await meetAdaThen(user, [BEN]);
+    await user.count(/with Ada Probe$/);
+    await openPeople(user);
+    await user.count(/^Ada Probe, 1 meeting/);
+  });
+
+  test('a reused contact id never shows, credits or dials the wrong person', EVENING, async (user) => {
+    await meetAdaThen(user, [
+      { key: ADA.key, name: 'Zed Other', phones: ['202 555 0142'], photo: 'file:///zed.png' },
+    ]);
+    await addStay(user, '12:00', '12:45', { people: ['Zed'] });
+    await openPeople(user);
+    await expectCall(user, /^Ada Probe, 1 meeting .*0:30$/, 'tel:+12025550101');
+    await expectCall(user, /^Zed Other, 1 meeting .*0:45$/, 'tel:2025550142');
+  });
+
+  test(
+    'namesakes are two people, and a search finds one among 5,000',
+    {
+      ...EVENING,
+      contacts: [
+        ADA,
+        { ...ADA, key: '9', phones: ['202 555 0177'] },
+        ...Array.from({ length: 5000 }, (_, i) => ({ key: `c${i}`, name: `Émile Number${i}`, phones: [] })),
+      ],
+    },
+    async (user) => {
+      await setUp(user);
+      await addStay(user, '10:00', '10:30', { people: ['Ada Probe, 202', 'Ada Probe, +1'] });
+      await user.tap(/10:00–10:30/);
+      await user.tap('Add people');
+      await user.see('Recent');
+      await user.type('Search contacts', 'emile number4999');
+      await user.tap('Émile Number4999');
+      await back(user);
+      await user.count('Remove Émile Number4999');
+      await back(user);
+      await user.count(/with Ada Probe, Ada Probe, Émile Number4999$/);
+    },
+  );
+
+  test('Call is hidden without a number, and until the phone is allowed', EVENING, async (user) => {
+    await setUp(user, { skip: ['phone'] });
+    await addStay(user, '10:00', '10:30', { people: ['Ada', 'Ben'] });
+    async function expectCallButtons(row, count) {
+      await openPeople(user);
+      await user.tap(row);
+      await user.count('Meetings: 1');
+      await user.count('Call', count);
+      await back(user, 2);
+    }
+    await expectCallButtons(/^Ada Probe, 1/, 0);
+    await user.tap('Settings');
+    await user.tap(/^(Phone, Not allowed|Allow: Phone)$/);
+    await back(user);
+    await expectCallButtons(/^Ada Probe, 1/, 1);
+    await expectCallButtons(/^Ben Muster, 1/, 0);
+  });
+}

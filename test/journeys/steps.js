@@ -1,0 +1,77 @@
+/** What the journeys have in common. A journey is written once, and runs in Chromium and on both phone presets. */
+import { HOME, at, away } from '../support/samples.js';
+
+export const ADA = { key: '1', name: 'Ada Probe', phones: ['+1 (202) 555-0101'] };
+export const BEN = { key: '2', name: 'Ben Muster', phones: [] };
+export const MONDAY = '2026-05-04';
+export const MORNING = { now: at('09:00'), contacts: [ADA, BEN] };
+export const EVENING = { ...MORNING, now: at('20:00') };
+
+/** Goes through Welcome, and points the app at the stand-in geocoder. */
+export async function setUp(user, { skip = [] } = {}) {
+  await user.see('1 of 3 · Location');
+  await user.tap(skip.includes('location') ? 'Skip' : 'Allow');
+  if (user.phone && !skip.includes('location')) {
+    await user.see('Record while the app is closed');
+    await user.tap(skip.includes('always') ? 'Skip' : 'Allow');
+  }
+  await user.see('2 of 3 · Contacts');
+  await user.tap(skip.includes('contacts') ? 'Skip' : 'Allow');
+  await user.see('3 of 3 · Phone');
+  await user.tap(skip.includes('phone') ? 'Skip' : 'Allow');
+  await user.tap('Settings');
+  await user.type('Geocoder address', user.geocoder.url);
+  await user.tap('Save address');
+  await user.count('Save address', 0);
+  await user.tap('Back');
+}
+
+export async function stayAt(user, point, minutes, everyMin = 1) {
+  await user.moveTo(point);
+  for (let passed = 0; passed < minutes; passed += everyMin) await user.moveTo(point, everyMin);
+}
+
+export async function leave(user, point = HOME) {
+  await user.moveTo(away(300, point));
+  await user.moveTo(away(300, point));
+}
+
+export async function tag(user, ...names) {
+  await user.tap('Add people');
+  for (const name of names) await user.tap(new RegExp(`^${name}.*`.replace('+', '\\+')));
+  await user.tap('Done');
+  await user.count('Done', 0);
+}
+
+/** Fills in Add stay at the stand-in's café, and taps Save. Times are `[day, time]`, or a time on Monday. */
+export async function submitStay(
+  user,
+  from,
+  to,
+  { people = [], activity, place = /^Café Lindwurm, Café/ } = {},
+) {
+  await user.tap('Add stay');
+  await user.type('Address or saved place', 'lindwurm');
+  await user.tap('Search address');
+  await user.count('Searching…', 0);
+  await user.tap(place);
+  await user.pick(/^Start, /, ...(Array.isArray(from) ? from : [MONDAY, from]));
+  await user.pick(/^End, /, ...(Array.isArray(to) ? to : [MONDAY, to]));
+  if (activity) await user.type('Activity', activity);
+  if (people.length > 0) await tag(user, ...people);
+  await user.tap('Save');
+}
+
+export async function addStay(user, ...stay) {
+  await submitStay(user, ...stay);
+  await user.count('Save', 0);
+}
+
+export async function openPeople(user) {
+  await user.tap('Search');
+  await user.tap('People');
+}
+
+export async function back(user, times = 1) {
+  for (let done = 0; done < times; done++) await user.tap('Back');
+}

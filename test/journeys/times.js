@@ -1,0 +1,78 @@
+import { HOME, away } from '../support/samples.js';
+import { EVENING, MONDAY, MORNING, addStay, back, leave, openPeople, setUp, stayAt } from './steps.js';
+
+/** Days, zones and clocks. */
+export function times(test) {
+  test('the ongoing stay ticks each minute', MORNING, async (user) => {
+    await setUp(user);
+    await stayAt(user, HOME, 6);
+    // The screen's clock ticks on the minute, and the stay began a few seconds past one.
+    for (const duration of [/now, [78] min$/, /now, (9|10) min$/]) {
+      await user.wait(2);
+      await user.count(duration);
+    }
+  });
+
+  test('a stay over three days shows on each, and counts once', EVENING, async (user) => {
+    await setUp(user);
+    await addStay(user, ['2026-05-01', '18:00'], ['2026-05-03', '09:30'], { people: ['Ada'] });
+    await user.count(/18:00–09:30, 39 h 30 min, until Sun 3 May/);
+    await user.tap('Next day');
+    await user.count(/from yesterday · until next day/);
+    await user.tap('Next day');
+    await user.count(/from Fri 1 May/);
+    await user.tap('Next day');
+    await user.see('No stays recorded for this day yet.');
+    await openPeople(user);
+    await user.count(/^Ada Probe, 1 meeting .*, 39:30$/);
+  });
+
+  test(
+    'the night when the clocks go back lasts an hour longer',
+    { now: Date.parse('2026-10-25T12:00Z'), timeZone: 'Europe/Berlin' },
+    async (user) => {
+      await setUp(user);
+      await addStay(user, ['2026-10-24', '22:00'], ['2026-10-25', '07:00']);
+      await user.tap(/22:00–07:00, 10 h,/);
+      await user.pick(/^End, /, '2026-10-25', '01:00');
+      await user.see('3 h');
+    },
+  );
+
+  test(
+    'a Tokyo breakfast keeps its day and time in Berlin',
+    { now: Date.parse('2026-05-04T07:29+09:00'), timeZone: 'Asia/Tokyo' },
+    async (user) => {
+      const tokyo = { lat: 35.68, lon: 139.76 };
+      await setUp(user);
+      await stayAt(user, tokyo, 30, 5);
+      await leave(user, tokyo);
+      await user.count(/^Café Lindwurm, 07:30–08:00/);
+      await user.restart({ now: Date.parse('2026-05-06T12:00Z'), timeZone: 'Europe/Berlin' });
+      await user.pick(/^Pick a date/, MONDAY);
+      await user.count('Café Lindwurm, 07:30–08:00, 30 min, Tokyo time');
+      await user.tap('Previous day');
+      await user.see('No stays recorded for this day yet.');
+      await user.tap('Search');
+      await user.pick(/^From, /, MONDAY);
+      await user.pick(/^To, /, MONDAY);
+      await user.tap(/Mon 4 May, 07:30–08:00/);
+      await user.pick(/^Start, /, MONDAY, '07:00');
+      await user.see('1 h · Tokyo time');
+    },
+  );
+
+  test('an auto stay that runs into a manual one is trimmed around it', MORNING, async (user) => {
+    await setUp(user);
+    await user.moveTo(away(3000));
+    // The phone is silent for three hours, so no stay is known yet when the user adds one.
+    await user.passTime(180);
+    await addStay(user, '10:00', '11:00');
+    await stayAt(user, away(3000), 1);
+    await user.count(/09:01–10:00, 5[89] min, times estimated/);
+    await user.count(/10:00–11:00, 1 h$/);
+    await user.tap(/11:00–now/);
+    await user.see(/^Times estimated/);
+    await back(user);
+  });
+}

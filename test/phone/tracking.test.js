@@ -1,0 +1,125 @@
+import { Platform } from 'react-native';
+import { MORNING, back, setUp, stayAt } from '../journeys/steps.js';
+import { HOME } from '../support/samples.js';
+import { phoneTest } from './phoneUser.js';
+
+const isAndroid = Platform.OS === 'android';
+
+async function changeInSystemSettings(user, change) {
+  await user.setAppState('background');
+  Object.assign(user.phone, change);
+  await user.setAppState('active');
+}
+
+phoneTest(
+  'Welcome asks in turn, and "always" starts the task with each platform’s options',
+  MORNING,
+  async (user) => {
+    await user.see(/its coordinates go to OpenStreetMap’s Nominatim/);
+    await setUp(user);
+    expect(user.phone.asked).toEqual(
+      isAndroid
+        ? ['fine', 'location', 'always', 'notifications', 'contacts', 'phone']
+        : ['location', 'always', 'contacts'],
+    );
+    expect(user.phone.updates.options).toEqual(
+      isAndroid
+        ? {
+            accuracy: 3,
+            timeInterval: 60_000,
+            distanceInterval: 0,
+            foregroundService: {
+              notificationTitle: expect.any(String),
+              notificationBody: expect.any(String),
+              killServiceOnDestroy: false,
+            },
+          }
+        : {
+            accuracy: 3,
+            pausesUpdatesAutomatically: false,
+            activityType: 1,
+            showsBackgroundLocationIndicator: false,
+          },
+    );
+    await stayAt(user, HOME, 6);
+    await user.setAppState('background');
+    await user.moveTo(HOME, 20);
+    await user.restart();
+    await user.count(/09:01–now, 26 min$/);
+  },
+);
+
+phoneTest('"while using" logs only while open, with a banner that offers always', MORNING, async (user) => {
+  await setUp(user, { skip: ['always'] });
+  await user.see('Stays are recorded only while the app is open.');
+  await stayAt(user, HOME, 6);
+  await user.setAppState('background');
+  expect([user.phone.updates, user.phone.watchers.size]).toEqual([null, 0]);
+  user.passTime(60);
+  await user.setAppState('active');
+  await stayAt(user, HOME, 6);
+  await user.count(/09:01–09:07/);
+  await user.count(/10:08–now/);
+  // Killed without notice, it still does not bridge the time away.
+  await user.restart({ now: Date.now() + 3_600_000 });
+  await user.count(/10:08–10:14/);
+  await user.tap('Allow always');
+  await user.count('Allow always', 0);
+  expect([user.phone.updates !== null, user.phone.watchers.size]).toEqual([true, 0]);
+});
+
+phoneTest(
+  'denied location is manual-only, and a block leads to the system’s settings',
+  { ...MORNING, permissions: { location: 'blocked' } },
+  async (user) => {
+    await setUp(user, { skip: ['location'] });
+    await user.count('Tracking: No permission');
+    await user.tap('Allow location');
+    expect(user.phone).toMatchObject({ opened: ['settings'], updates: null });
+    await user.count('Add stay');
+  },
+);
+
+for (const [cause, change, banner] of [
+  ['a lost permission', { permissions: { location: 'blocked' } }, /^Location is not allowed/],
+  ['approximate location', { precise: false }, /^Precise location is off/],
+  ['location services off', { servicesOn: false }, /^Location services are off/],
+]) {
+  phoneTest(`${cause} ends the stay, and the chip does not say On`, MORNING, async (user) => {
+    await setUp(user);
+    await stayAt(user, HOME, 6);
+    await changeInSystemSettings(user, change);
+    await user.count('Tracking: No permission');
+    await user.see(banner);
+    await user.count(/09:01–09:07/);
+  });
+}
+
+for (const [cause, fault, banner] of [
+  ['failing writes', 'diskIsFull', /^The diary cannot be written/],
+  ['updates that will not start', 'refusesStart', /^Location updates could not be started/],
+]) {
+  phoneTest(`${cause} are named, and Retry recovers`, MORNING, async (user) => {
+    await setUp(user);
+    await changeInSystemSettings(user, { [fault]: true });
+    await stayAt(user, HOME, 6);
+    await user.count('Tracking: Paused');
+    await user.see(banner);
+    user.phone[fault] = false;
+    await user.tap('Retry');
+    await user.count('Tracking: On');
+    await user.count(/09:01–now/);
+  });
+}
+
+phoneTest('pausing stops the updates, and Resume starts them', MORNING, async (user) => {
+  await setUp(user);
+  await user.tap('Settings');
+  await user.tap('Tracking');
+  await back(user);
+  await user.count('Tracking: Paused');
+  expect(user.phone.updates).toBeNull();
+  await user.tap('Resume');
+  await user.count('Tracking: On');
+  expect(user.phone.updates).not.toBeNull();
+});
