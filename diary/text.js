@@ -36,11 +36,14 @@ export const fold = (text) =>
     .replace(SPECIAL, (letter) => PLAIN[letter])
     .normalize('NFC');
 
-/** The folded words that a match must all contain. @param {string} query */
-export const queryWords = (query) =>
-  fold(checkLength(query, MAX_QUERY_LENGTH, 'A search'))
-    .split(/\s+/)
-    .filter(Boolean);
+/** @param {string} text */
+export const wordsOf = (text) => fold(text).split(/\s+/).filter(Boolean);
+
+/** The folded words that a match must all contain, from a query of bounded length. @param {string} query */
+export const queryWords = (query) => wordsOf(checkLength(query, MAX_QUERY_LENGTH, 'A search'));
+
+/** @param {string} folded @param {string[]} words */
+export const hasWords = (folded, words) => words.every((word) => folded.includes(word));
 
 /** Counts code points, so that an emoji is not two. @param {string} text */
 export const lengthOf = (text) => [...text].length;

@@ -6,7 +6,8 @@
  */
 import { DAY_MS, MAX_OFFSET_MS, offsetMin, wallAt } from '../diary/localTime.js';
 import { canMerge } from '../diary/stays.js';
-import { containsWords } from './textSearch.js';
+import { queryWords } from '../diary/text.js';
+import { placesWith } from './placeIndex.js';
 
 export const PAGE_SIZE = 50;
 export const END_OF_TIME = 8e15;
@@ -29,8 +30,8 @@ async function selectStays(db, clauses, ...params) {
          SELECT json_group_array(json_object('id', people.id, 'name', name, 'hue', hue) ORDER BY people.searchText)
          FROM tags JOIN people ON people.id = personId WHERE stayId = s.id))
      )) AS stays
-     FROM (SELECT startAt FROM stays ${clauses}) AS chosen
-     CROSS JOIN stays s ON s.startAt = chosen.startAt CROSS JOIN places ON places.id = placeId`,
+     FROM (SELECT rowid AS row FROM stays ${clauses}) AS chosen
+     CROSS JOIN stays s ON s.rowid = chosen.row CROSS JOIN places ON places.id = placeId`,
     ...params,
   );
   return JSON.parse(stays).sort((/** @type {Stay} */ a, /** @type {Stay} */ b) => a.startAt - b.startAt);
@@ -94,10 +95,11 @@ export async function staysOn(db, day) {
 /** A page of stays by place name, address and dates, newest first. @param {Db} db @param {StaySearch} search */
 export async function searchStays(db, { text, from, to }, beforeAt = END_OF_TIME) {
   const { onDays, params } = await touching(db, from, to, beforeAt);
-  const { words, matches } = containsWords(text);
-  const atPlaces = words.length > 0 ? `placeId IN (SELECT id FROM places WHERE ${matches}) AND` : '';
+  const words = queryWords(text);
+  const placeIds = words.length > 0 ? [JSON.stringify(await placesWith(db, words))] : [];
+  const atPlaces = words.length > 0 ? 'placeId IN (SELECT value FROM json_each(?)) AND' : '';
   const page = `WHERE ${atPlaces} ${onDays} ORDER BY startAt DESC LIMIT ${PAGE_SIZE}`;
-  return (await selectStays(db, page, ...words, ...params)).reverse();
+  return (await selectStays(db, page, ...placeIds, ...params)).reverse();
 }
 
 /** A page of the stays shared with a person, newest first. @param {Db} db @param {string} personId */

@@ -1,7 +1,9 @@
 import * as fc from 'fast-check';
 import { addDays, dayOf, endWall, startWall } from '../diary/localTime.js';
 import { HOME, MIN, at, away, dwell } from '../test/support/samples.js';
-import { person, testDiary } from '../test/support/testDiary.js';
+import { person, scratchFiles, testDiary } from '../test/support/testDiary.js';
+
+const file = scratchFiles();
 
 test.each([
   ['Café Süd', 'cafe SUD', true],
@@ -15,6 +17,10 @@ test.each([
   ['Joe’s "100%" a_b', `joe's "100%" a_b`, true],
   ['Mill', 'weir lane', true],
   ['Mill', '%', false],
+  ['Mill', 'm*l', false],
+  ['Mill', 'm?ll', false],
+  ['Mill', '[m]ill', false],
+  ['[M]ill *?', '[m]ill *?', true],
   ['Mill', 'm_ll', false],
   ['Mill', "' OR 1=1 --", false],
 ])('%s is found by %j: %s', async (label, text, isFound) => {
@@ -25,6 +31,24 @@ test.each([
     endAt: at('11:00'),
   });
   expect(await diary.searchStays({ text })).toHaveLength(Number(isFound));
+});
+
+test('a search sees a rename at once, also one made through another connection', async () => {
+  const [{ diary }, other] = [
+    await testDiary({ path: file('diary.db') }),
+    await testDiary({ path: file('diary.db') }),
+  ];
+  await diary.addStay({ where: { ...HOME, label: 'Mill' }, startAt: at('10:00'), endAt: at('11:00') });
+  const [{ placeId }] = await diary.searchStays({ text: 'mill' });
+  for (const [writer, label] of [
+    [diary, 'Barn'],
+    [other.diary, 'Old\u00a0forge'],
+  ]) {
+    await writer.renamePlace(placeId, label);
+    expect(await diary.searchStays({ text: label })).toMatchObject([{ label }]);
+    expect(await diary.searchStays({ text: 'mill' })).toEqual([]);
+  }
+  await Promise.all([diary.close(), other.diary.close()]);
 });
 
 test('long results come in pages, newest first, without gaps or repeats', async () => {

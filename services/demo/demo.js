@@ -6,8 +6,8 @@ import { deleteDatabaseAsync } from 'expo-sqlite';
 import { nearest } from '../../diary/geo.js';
 import { DAY_MS, MINUTE_MS, dayOf, startWall, wallIn } from '../../diary/localTime.js';
 import { personFrom } from '../../diary/people.js';
-import { PLACE_RADIUS_M } from '../../diary/places.js';
-import { fold, queryWords } from '../../diary/text.js';
+import { PLACE_RADIUS_M, placeSearchText } from '../../diary/places.js';
+import { hasWords, queryWords } from '../../diary/text.js';
 import { environment } from '../environment';
 import { openExpoDriver } from '../expoDriver';
 import { mapStyle } from './mapStyle';
@@ -94,9 +94,7 @@ export const demo = {
     const query = new URL(url).searchParams;
     if (query.has('q')) {
       const words = queryWords(query.get('q') ?? '');
-      const hits = places.filter(({ label, address }) =>
-        words.every((word) => fold(`${label} ${address}`).includes(word)),
-      );
+      const hits = places.filter(({ label, address }) => hasWords(placeSearchText(label, address), words));
       return Response.json(hits.map(nominatimRecord));
     }
     const point = { lat: Number(query.get('lat')), lon: Number(query.get('lon')) };

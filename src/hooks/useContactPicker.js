@@ -10,7 +10,7 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import { useCallback, useMemo, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { linkContacts, personFrom } from '../../diary/people.js';
-import { fold } from '../../diary/text.js';
+import { fold, hasWords, wordsOf } from '../../diary/text.js';
 import { environment } from '../../services/environment';
 import { systemPermissions } from '../../services/systemPermissions';
 import { queries } from './queries';
@@ -44,9 +44,9 @@ function allChoices(contacts, people) {
  * @returns {{ id: string, heading?: string, choice?: Choice }[]}
  */
 function rowsOf(choices, recentPeople, text) {
-  const words = fold(text).split(/\s+/).filter(Boolean);
+  const words = wordsOf(text);
   const matches = choices
-    .filter(({ searchText }) => words.every((word) => searchText.includes(word)))
+    .filter(({ searchText }) => hasWords(searchText, words))
     .map((choice) => ({ id: choice.id, choice }));
   if (words.length > 0 || recentPeople.length === 0) return matches;
   const byId = new Map(choices.map((choice) => [choice.id, choice]));
