@@ -42,7 +42,10 @@ test('later runs continue a diary, and print only the stays that they touched', 
   expect(replay(DAY, ...db).stdout).toBe(
     'Mon 4 May 2026 (Europe/Vienna)\n  11:40–13:00   1 h 20 min  47.3450, 9.6000  (ongoing)\n',
   );
-  expect(replay(DAY, ...db).stdout).toBe('No stays were recorded or changed.\n');
+  expect(replay(DAY, ...db)).toMatchObject({
+    stdout: 'No stays were recorded or changed.\n',
+    stderr: expect.stringContaining('Passed over 114 samples'),
+  });
   expect(JSON.parse(replay([], ...db, '--json').stdout)).toHaveLength(2);
 });
 
@@ -93,6 +96,8 @@ test('a missing file, a huge one and wrong arguments each name the cause', () =>
   truncateSync(file('huge.json'), 201 * 2 ** 20);
   expect(lifelog('replay', file('huge.json'))).toMatchObject(failure(1, 'over 200 MB'));
   expect(replay(DAY, '--db', file('no/diary.db'))).toMatchObject(failure(1, 'folder does not exist'));
+  writeFileSync(file('stump.db'), 'S');
+  expect(replay(DAY, '--db', file('stump.db'))).toMatchObject(failure(1, 'not a diary'));
   expect(replay(DAY, '--fast')).toMatchObject(failure(2, "Unknown option '--fast'"));
   expect(lifelog()).toMatchObject(failure(2, 'Usage:'));
 });

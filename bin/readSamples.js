@@ -44,13 +44,17 @@ function parse(file, json) {
     return JSON.parse(json);
   } catch (error) {
     const { message } = /** @type {Error} */ (error);
-    // The parser's message can quote the file, and with it a location. Only its position is passed on.
+    // The parser's message can quote the file, and with it a location. Only a position or a token is passed on.
     const position = Number(/position (\d+)/.exec(message)?.[1]);
     if (/end of JSON/.test(message) || position >= json.trimEnd().length) {
       throw new Refusal(`${file} is cut off: its JSON ends too early.`);
     }
-    const where = position ? ` (line ${json.slice(0, position).split('\n').length})` : '';
-    throw new Refusal(`${file} is not valid JSON in UTF-8${where}.`);
+    const token = /^Unexpected token '([!-~])'/.exec(message)?.[1];
+    const where = position ? ` at line ${json.slice(0, position).split('\n').length}` : '';
+    const what = token ? `: unexpected "${token}"` : '';
+    throw new Refusal(
+      `${file} is not valid JSON${where}${what}. It must be UTF-8, with no comments, NaN or trailing commas.`,
+    );
   }
 }
 

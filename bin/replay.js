@@ -2,7 +2,7 @@
  * @import { Sample, Stay } from '../diary/types.js'
  * @import { Diary } from '../store/openDiary.js'
  */
-import { existsSync, statSync } from 'node:fs';
+import { statSync } from 'node:fs';
 import { dirname, resolve } from 'node:path';
 import { countText, dateText, durationText, relativeDayText } from '../diary/format.js';
 import { clockText, dayOf, endWall, startWall } from '../diary/localTime.js';
@@ -11,6 +11,7 @@ import { sampleFault } from '../diary/samples.js';
 import { durationMin } from '../diary/stays.js';
 import { nodeEnvironment, openNodeDriver } from '../services/nodeDriver.js';
 import { openDiary } from '../store/openDiary.js';
+import { StorageError } from '../store/StorageError.js';
 import { inPages } from '../store/stayQueries.js';
 import { readSamples } from './readSamples.js';
 
@@ -30,7 +31,7 @@ export async function replay(file, { db, json }) {
     diary = await openDiary(() => openNodeDriver(path), nodeEnvironment, { verify: true });
     if (!(await diary.settings()).trackingOn)
       throw new Refusal(`Tracking is paused in ${db}, so it takes no samples.`);
-    const { touched } = await diary.record(samples, (share) =>
+    const { touched, taken } = await diary.record(samples, (share) =>
       showProgress(`Recording… ${Math.floor(share * 100)}%`),
     );
     // A file has no "now": an ongoing stay counts up to its latest sample.
@@ -41,7 +42,7 @@ export async function replay(file, { db, json }) {
       stays.push(...page.filter(({ id }) => json || touched.has(id))),
     );
     showProgress('');
-    reportSkipped(samples);
+    reportSkipped(samples, taken);
     console.log(json ? asJson(stays, seenAt) : asTimeline(stays, seenAt));
   } finally {
     showProgress('');
@@ -52,14 +53,17 @@ export async function replay(file, { db, json }) {
 /** @param {string} db */
 function diaryPath(db) {
   const path = resolve(db);
-  if (!existsSync(dirname(path)))
+  if (!statSync(dirname(path), { throwIfNoEntry: false })?.isDirectory())
     throw new Refusal(`Cannot keep a diary in ${db}: its folder does not exist.`);
-  if (existsSync(path) && statSync(path).isDirectory()) throw new Refusal(`${db} is a folder, not a diary.`);
+  const found = statSync(path, { throwIfNoEntry: false });
+  if (found?.isDirectory()) throw new Refusal(`${db} is a folder, not a diary.`);
+  // SQLite would take a file of one byte for an empty one, and overwrite it.
+  if (found?.size === 1) throw new StorageError('foreign');
   return path;
 }
 
-/** @param {Sample[]} samples */
-function reportSkipped(samples) {
+/** @param {Sample[]} samples @param {number} taken */
+function reportSkipped(samples, taken) {
   const now = Date.now();
   /** @type {Map<string, number>} */
   const faults = new Map();
@@ -70,6 +74,9 @@ function reportSkipped(samples) {
     faults.set(fault, (faults.get(fault) ?? 0) + 1);
     skipped += 1;
   }
+  const stale = samples.length - skipped - taken;
+  if (stale > 0)
+    console.error(`Passed over ${countText(stale, 'sample')} no newer than one that the diary already has.`);
   if (!skipped) return;
   const reasons = [...faults].map(([fault, count]) => `${count} with ${fault}`).join(', ');
   console.error(`Skipped ${skipped} of ${countText(samples.length, 'sample')}: ${reasons}.`);

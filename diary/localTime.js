@@ -21,7 +21,7 @@ function clockOf(timeZone) {
     clocks.get(timeZone) ??
     new Intl.DateTimeFormat('en-US', {
       timeZone,
-      hourCycle: 'h23',
+      hour12: false,
       year: n,
       month: n,
       day: n,
@@ -35,10 +35,8 @@ function clockOf(timeZone) {
 /** Minutes east of UTC at an instant. @param {number} at @param {string} timeZone */
 export function offsetMin(at, timeZone) {
   try {
-    const parts = clockOf(timeZone).formatToParts(at);
-    const [year, month, day, hour, minute] = ['year', 'month', 'day', 'hour', 'minute'].map((type) =>
-      Number(parts.find((part) => part.type === type)?.value),
-    );
+    // As in "5/4/2026, 09:00", where midnight can read 24.
+    const [month, day, year, hour, minute] = clockOf(timeZone).format(at).split(/\D+/).map(Number);
     return (Date.UTC(year, month - 1, day, hour % 24, minute) - floorToMinute(at)) / MINUTE_MS;
   } catch {
     // Hermes rejects some valid zone names. The engine's own zone is the best that is left.

@@ -28,7 +28,10 @@ export function syncTracking() {
 
 async function sync() {
   const diary = await getDiary();
-  const { trackingOn, inBackground } = await diary.settings();
+  const settings = await diary.settings();
+  const { inBackground } = settings;
+  // A permission can outlive a diary, so nothing starts before Welcome has said what leaves the phone.
+  const trackingOn = settings.trackingOn && settings.welcomed;
   const { level, precise, servicesOn } = await locations.access();
   const isOpen = AppState.currentState !== 'background';
   /** @type {Mode} */

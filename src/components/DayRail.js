@@ -9,9 +9,9 @@ import { useColours } from './theme';
 
 /**
  * A day's stays down a time rail, with the gaps between them.
- * @param {{ day: Day, stays: Stay[], clock: import('./StayList').Clock, numbered: boolean, onOpen: (id: string) => void }} props
+ * @param {{ day: Day, stays: Stay[], clock: import('./StayList').Clock, numbered: boolean, silence: string | null, onOpen: (id: string) => void }} props
  */
-export function DayRail({ day, stays, clock, numbered, onOpen }) {
+export function DayRail({ day, stays, clock, numbered, silence, onOpen }) {
   const colours = useColours();
   const timeWidth = { width: 42 * useWindowDimensions().fontScale };
   const rail = [styles.rail, { backgroundColor: colours.line }];
@@ -25,6 +25,7 @@ export function DayRail({ day, stays, clock, numbered, onOpen }) {
       dayOf(start) < day && `from ${relativeDayText(dayOf(start), day)}`,
       stay.endAt !== null && dayOf(end) > day && `until ${relativeDayText(dayOf(end), day)}`,
       zoneNote(stay, clock.timeZone),
+      stay.endAt === null && silence,
     ];
     return (
       <View key={stay.id} style={styles.entry}>

@@ -24,6 +24,7 @@ export function MapCanvas({ mapStyle, pins, frame, onPin, onPoint, onLoad, onFai
       style: /** @type {string | StyleSpecification} */ (mapStyle),
       bounds: frame,
       dragRotate: false,
+      attributionControl: { compact: true },
     });
   });
 

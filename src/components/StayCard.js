@@ -48,8 +48,8 @@ export function StayCard({ stay, now, when, notes = [], onOpen }) {
 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: 12, paddingVertical: 10, gap: 2, borderRadius: RADIUS },
-  top: { flexDirection: 'row', alignItems: 'center', gap: 8 },
-  label: { flex: 1 },
+  top: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
+  label: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
   times: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 10 },
   duration: { fontWeight: '600' },
 });

@@ -4,8 +4,9 @@ import { Row } from './Row';
 
 /** The whole row is the switch's target. @param {{ title: string, detail?: string, value: boolean, onChange: (value: boolean) => unknown }} props */
 export function SwitchRow({ title, detail, value, onChange }) {
+  // `inert` keeps a browser's keyboard focus off the inner switch.
   const picture = (
-    <View aria-hidden style={{ pointerEvents: 'none' }}>
+    <View aria-hidden {...{ inert: true }} style={{ pointerEvents: 'none' }}>
       <Switch value={value} />
     </View>
   );

@@ -2,13 +2,13 @@ import { SegmentedButtons } from 'react-native-paper';
 
 /**
  * @template {string} T
- * @param {{ value: T, options: Record<T, string>, onChange: (value: T) => void }} props
+ * @param {{ value: T, options: Record<T, string>, purpose?: string, onChange: (value: T) => void }} props
  */
-export function Tabs({ value, options, onChange }) {
+export function Tabs({ value, options, purpose, onChange }) {
   const buttons = /** @type {[T, string][]} */ (Object.entries(options)).map(([option, label]) => ({
     value: option,
     label,
-    accessibilityLabel: label,
+    accessibilityLabel: purpose ? `${purpose} ${label}` : label,
     labelStyle: { fontWeight: /** @type {const} */ ('600'), paddingVertical: 5, marginHorizontal: -12 },
   }));
   return <SegmentedButtons value={value} onValueChange={onChange} buttons={buttons} />;

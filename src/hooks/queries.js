@@ -45,6 +45,7 @@ export const queries = createApi({
     tracking: build.query(
       reading((diary, /** @type {void} */ _) => currentTracking(diary), ['diary', 'phone']),
     ),
+    recorderTimes: build.query(reading((diary, /** @type {void} */ _) => diary.recorderTimes())),
     day: build.query(reading((diary, /** @type {Day} */ day) => diary.staysOn(day))),
     stay: build.query(reading((diary, /** @type {string} */ id) => diary.stayDetail(id))),
     placeAt: build.query(

@@ -8,6 +8,10 @@ export function useWelcome() {
   const [step, setStep] = useState(/** @type {PermissionName} */ ('location'));
   const answer = usePhoneAction(async (diary, /** @type {boolean} */ allow) => {
     const isGranted = allow && isUsable(await requestPermission(step));
+    if (step === 'location') {
+      // Skip means no, even where the permission is left over from an earlier install.
+      await diary.changeSettings({ trackingOn: allow || !isUsable(await checkPermission(step)) });
+    }
     if (step === 'phone') await diary.changeSettings({ welcomed: true });
     else if (step === 'contacts') setStep('phone');
     else if (step === 'location' && isGranted && (await checkPermission('always')) === 'denied')

@@ -1,14 +1,15 @@
 import { usePreventRemove } from '@react-navigation/native';
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Banner } from '../components/Banner';
 import { Button } from '../components/Button';
 import { ContactRow } from '../components/ContactRow';
-import { Field } from '../components/Field';
+
 import { List } from '../components/List';
 import { Loaded } from '../components/Loaded';
 import { Message } from '../components/Message';
 import { Screen } from '../components/Screen';
+import { SearchField } from '../components/SearchField';
 import { Text } from '../components/Text';
 import { Toolbar } from '../components/Toolbar';
 import { useContactPicker } from '../hooks/useContactPicker';
@@ -17,7 +18,7 @@ import { usePermission } from '../hooks/usePermissions';
 /** @param {import('../hooks/useRoutes').ScreenProps<'ContactPicker'>} props */
 export function ContactPickerScreen({ navigation, route }) {
   const [text, setText] = useState('');
-  const picker = useContactPicker(route.params.stayId, useDeferredValue(text));
+  const picker = useContactPicker(route.params.stayId, text);
   const permission = usePermission('contacts');
 
   // Done and every way back keep the ticks. After a failed save, a second try to leave goes through.
@@ -74,7 +75,7 @@ export function ContactPickerScreen({ navigation, route }) {
           ) : (
             <>
               <Toolbar>
-                <Field search label="Search contacts" value={text} onChangeText={setText} />
+                <SearchField label="Search contacts" onSearch={setText} />
               </Toolbar>
               {permission.status === 'limited' ? (
                 <Banner

@@ -1,5 +1,5 @@
 /** @import { Place } from '../../diary/types.js' */
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { countText } from '../../diary/format.js';
 import { Attribution } from '../components/Attribution';
 import { Banner } from '../components/Banner';
@@ -12,6 +12,7 @@ import { Message } from '../components/Message';
 import { PlaceRow } from '../components/PlaceRow';
 import { Problem } from '../components/Problem';
 import { Screen } from '../components/Screen';
+import { SearchField } from '../components/SearchField';
 import { Text } from '../components/Text';
 import { Toolbar } from '../components/Toolbar';
 import { useMergePlaces, usePlaces, useRenamePlace } from '../hooks/usePlaces';
@@ -19,11 +20,17 @@ import { useMergePlaces, usePlaces, useRenamePlace } from '../hooks/usePlaces';
 /** @param {import('../hooks/useRoutes').ScreenProps<'PlacesList'>} props */
 export function PlacesListScreen({ navigation }) {
   const [text, setText] = useState('');
-  const places = usePlaces(useDeferredValue(text));
+  const places = usePlaces(text);
   const [tapped, setTapped] = useState(/** @type {Place | null} */ (null));
   /** The place that waits for another to be merged into. */
   const [merging, setMerging] = useState(/** @type {Place | null} */ (null));
   const close = () => setTapped(null);
+  /** Starts or ends a merge, with the whole list to choose from. @param {Place | null} place */
+  function merge(place) {
+    setMerging(place);
+    setText('');
+    close();
+  }
 
   const empty =
     text.trim() || merging ? (
@@ -39,12 +46,12 @@ export function PlacesListScreen({ navigation }) {
   return (
     <Screen title="Places" onBack={navigation.goBack}>
       <Toolbar>
-        <Field search label="Find a place" value={text} onChangeText={setText} />
+        <SearchField key={merging?.id} label="Find a place" onSearch={setText} />
       </Toolbar>
       {merging ? (
         <Banner
           text={`Choose the place to merge ${merging.label} into.`}
-          action={{ label: 'Stop merging', onPress: () => setMerging(null) }}
+          action={{ label: 'Stop merging', onPress: () => merge(null) }}
         />
       ) : null}
       <Loaded query={places}>
@@ -59,26 +66,10 @@ export function PlacesListScreen({ navigation }) {
         )}
       </Loaded>
       {tapped && !merging ? (
-        <RenameDialog
-          place={tapped}
-          onClose={close}
-          onMerge={() => {
-            setMerging(tapped);
-            setText('');
-            close();
-          }}
-        />
+        <RenameDialog place={tapped} onClose={close} onMerge={() => merge(tapped)} />
       ) : null}
       {tapped && merging ? (
-        <MergeDialog
-          place={merging}
-          into={tapped}
-          onCancel={close}
-          onMerged={() => {
-            close();
-            setMerging(null);
-          }}
-        />
+        <MergeDialog place={merging} into={tapped} onCancel={close} onMerged={() => merge(null)} />
       ) : null}
     </Screen>
   );

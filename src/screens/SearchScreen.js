@@ -1,16 +1,17 @@
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { countText, dateText, hoursText } from '../../diary/format.js';
 import { dayOf, wallAt, wallOf } from '../../diary/localTime.js';
 import { Avatar } from '../components/Avatar';
 import { Button } from '../components/Button';
 import { DateButton, DatePair } from '../components/DateButton';
-import { Field } from '../components/Field';
+
 import { IconButton } from '../components/IconButton';
 import { List } from '../components/List';
 import { Loaded } from '../components/Loaded';
 import { Message } from '../components/Message';
 import { Row } from '../components/Row';
 import { Screen } from '../components/Screen';
+import { SearchField } from '../components/SearchField';
 import { StayList } from '../components/StayList';
 import { StayMap, pinsOf } from '../components/StayMap';
 import { Tabs } from '../components/Tabs';
@@ -33,7 +34,7 @@ export function SearchScreen({ navigation }) {
   const [range, setRange] = useState(/** @type {Range} */ ({ from: null, to: null }));
   const [order, setOrder] = useState(/** @type {keyof typeof ORDERS} */ ('count'));
   const [showsMap, setShowsMap] = useState(false);
-  const query = useDeferredValue(texts)[tab];
+  const query = texts[tab];
   const isPlaces = tab === 'places';
 
   return (
@@ -44,11 +45,11 @@ export function SearchScreen({ navigation }) {
     >
       <Toolbar>
         <Tabs value={tab} options={TABS} onChange={setTab} />
-        <Field
-          search
+        <SearchField
+          key={tab}
           label={isPlaces ? 'Place name or address' : 'Contact name'}
-          value={texts[tab]}
-          onChangeText={(text) => setTexts({ ...texts, [tab]: text })}
+          initial={query}
+          onSearch={(text) => setTexts({ ...texts, [tab]: text })}
           after={
             isPlaces ? (
               <IconButton
@@ -63,7 +64,7 @@ export function SearchScreen({ navigation }) {
         {isPlaces ? (
           <RangeFields range={range} onChange={setRange} />
         ) : (
-          <Tabs value={order} options={ORDERS} onChange={setOrder} />
+          <Tabs value={order} options={ORDERS} purpose="Sort by" onChange={setOrder} />
         )}
       </Toolbar>
       {isPlaces ? (

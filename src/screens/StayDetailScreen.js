@@ -17,6 +17,7 @@ import { StayMap, pinsOf } from '../components/StayMap';
 import { Text } from '../components/Text';
 import { useClock } from '../hooks/useClock';
 import { useMapStyle } from '../hooks/useMapStyle';
+import { useSilence } from '../hooks/useSilence';
 import { useStay, useStayEdits } from '../hooks/useStay';
 
 /** @typedef {import('../hooks/useRoutes').ScreenProps<'StayDetail'>} Props */
@@ -50,10 +51,12 @@ function Detail({ stay, place, previous, next, navigation }) {
   const edits = useStayEdits(stay);
   const mapStyle = useMapStyle();
   const [isDeleting, setDeleting] = useState(false);
-  const duration = [durationText(durationMin(stay, clock.now)), stay.endAt === null && 'so far']
-    .filter(Boolean)
-    .join(' ');
-  const zone = zoneNote(stay, clock.timeZone);
+  const silence = useSilence(clock.now);
+  const duration = durationText(durationMin(stay, clock.now));
+  const facts = [
+    ...(stay.endAt === null ? [`${duration} so far`, silence] : [duration]),
+    zoneNote(stay, clock.timeZone),
+  ];
 
   async function remove() {
     setDeleting(false);
@@ -79,7 +82,7 @@ function Detail({ stay, place, previous, next, navigation }) {
           onChange={edits.setTime.run}
         />
         <Problem message={edits.setTime.error} />
-        <Text kind="title">{zone ? `${duration} · ${zone}` : duration}</Text>
+        <Text kind="title">{facts.filter(Boolean).join(' · ')}</Text>
         {stay.estimated ? (
           <Text kind="small">Times estimated: the phone gave no location for part of this stay.</Text>
         ) : null}

@@ -17,6 +17,7 @@ import { useClock } from '../hooks/useClock';
 import { useDay } from '../hooks/useDay';
 import { useMapStyle } from '../hooks/useMapStyle';
 import { useOpenStay } from '../hooks/useRoutes';
+import { useSilence } from '../hooks/useSilence';
 import { useTracking } from '../hooks/useTracking';
 
 /** @param {import('../hooks/useRoutes').ScreenProps<'Timeline'>} props */
@@ -26,6 +27,7 @@ export function TimelineScreen({ navigation }) {
   const { chip, banner } = useTracking();
   const [showsMap, setShowsMap] = useState(false);
   const mapStyle = useMapStyle(showsMap);
+  const silence = useSilence(clock.now);
   const openStay = useOpenStay();
   const openSettings = () => navigation.navigate('Settings');
 
@@ -66,7 +68,14 @@ export function TimelineScreen({ navigation }) {
                 />
               ) : (
                 <View style={styles.day}>
-                  <DayRail day={day} stays={list} clock={clock} numbered={showsMap} onOpen={openStay} />
+                  <DayRail
+                    day={day}
+                    stays={list}
+                    clock={clock}
+                    numbered={showsMap}
+                    silence={silence}
+                    onOpen={openStay}
+                  />
                   <Attribution />
                 </View>
               )

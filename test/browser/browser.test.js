@@ -69,6 +69,18 @@ browserTest(
   },
 );
 
+browserTest(
+  'Skip records nothing, though the browser had already allowed location',
+  MORNING,
+  async (user) => {
+    await setUp(user, { skip: ['location'] });
+    await user.count('Tracking: Paused');
+    await user.tap('Resume');
+    await user.moveTo(HOME);
+    await user.count('Tracking: On');
+  },
+);
+
 browserTest('a reload ends the ongoing stay at its last sample', MORNING, async (user) => {
   await setUp(user);
   await stayAt(user, HOME, 6);

@@ -114,6 +114,7 @@ async function browserUser({ now, timeZone = 'UTC', contacts = [], path = '/', c
     wait: (minutes) => context.clock.fastForward(minutes * MIN),
     passTime: async (minutes) =>
       context.clock.setSystemTime((await page.evaluate(() => Date.now())) + minutes * MIN),
+    loseSignal: () => context.setGeolocation(null),
     storedBytes: () => page.evaluate(readStoredFiles),
     setOnline: (isOnline) => context.setOffline(!isOnline),
     async restart({ now: later, timeZone: zone, contacts: book } = {}) {

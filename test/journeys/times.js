@@ -13,6 +13,15 @@ export function times(test) {
     }
   });
 
+  test('an ongoing stay says when it rests on a silence', MORNING, async (user) => {
+    await setUp(user);
+    await stayAt(user, HOME, 6);
+    await user.count(/09:01–now/);
+    await user.loseSignal();
+    await user.wait(120);
+    await user.count(/09:01–now, 2 h \d min, no location for /);
+  });
+
   test('a stay over three days shows on each, and counts once', EVENING, async (user) => {
     await setUp(user);
     await addStay(user, ['2026-05-01', '18:00'], ['2026-05-03', '09:30'], { people: ['Ada'] });

@@ -96,6 +96,8 @@ export async function phoneUser(options) {
     wait: (minutes) => settle(minutes * MIN),
     /** Time passes while the app sleeps. */
     passTime: (minutes) => jest.setSystemTime(Date.now() + minutes * MIN),
+    /** This phone reports only when told to. */
+    loseSignal() {},
     storedBytes: () => bytesIn(phone.folder),
     async setAppState(appState) {
       phone.appState = appState;
