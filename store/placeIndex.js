@@ -1,8 +1,8 @@
 /**
  * Finds places by text in a copy held in memory, which typing a search would otherwise scan in SQLite once a key.
- * It is loaded by the first search, and again by the first after any change.
+ * It is loaded by the first search, and again after a place is added or named.
  * @import { Db } from './types.js'
- * @typedef {{ stamp: string, text: string, endingAt: Map<number, [id: string, searchText: string]> }} PlaceIndex
+ * @typedef {{ stamp: number, text: string, endingAt: Map<number, [id: string, searchText: string]> }} PlaceIndex
  */
 import { hasWords } from '../diary/text.js';
 
@@ -12,12 +12,13 @@ const END = '\u00a0';
 /** @type {WeakMap<Db, PlaceIndex>} */
 const indexes = new WeakMap();
 
+/** Call on each write of a place's text. @param {Db} db */
+export const dropPlaceIndex = (db) => indexes.delete(db);
+
 /** @param {Db} db */
 async function currentIndex(db) {
-  // The first number moves with this connection's writes, and the second with any other's.
-  const { stamp } = await db.get(
-    "SELECT total_changes() || ' ' || data_version AS stamp FROM pragma_data_version",
-  );
+  // This number moves when another connection writes.
+  const { data_version: stamp } = await db.get('PRAGMA data_version');
   const known = indexes.get(db);
   if (known && known.stamp === stamp) return known;
   const { places } = await db.get(

@@ -7,6 +7,7 @@
 import { coordinatesLabel, nearest, reachDeg, roundPoint } from '../diary/geo.js';
 import { PLACE_RADIUS_M, checkLabel, placeSearchText } from '../diary/places.js';
 import { Refusal } from '../diary/Refusal.js';
+import { dropPlaceIndex } from './placeIndex.js';
 import { PAGE_SIZE } from './stayQueries.js';
 import { containsWords } from './textSearch.js';
 
@@ -42,6 +43,7 @@ export async function placeAt(db, point) {
 export async function placeFor(db, where) {
   const found = await nearestPlaceId(db, where);
   if (found) return found;
+  dropPlaceIndex(db);
   const id = db.newId();
   const { lat, lon } = roundPoint(where);
   const { label = coordinatesLabel(where), address = null } = where;
@@ -80,14 +82,16 @@ export async function recentreNewPlace(db, id, centre) {
 }
 
 /** @param {Db} db @param {string} id @param {string} label @param {string | null} address */
-export const namePlace = (db, id, label, address) =>
-  db.run(
+export async function namePlace(db, id, label, address) {
+  dropPlaceIndex(db);
+  await db.run(
     'UPDATE places SET label = ?, address = ?, searchText = ? WHERE id = ?',
     label,
     address,
     placeSearchText(label, address),
     id,
   );
+}
 
 /** @param {Db} db @param {string} id @param {string} label */
 export async function renamePlace(db, id, label) {

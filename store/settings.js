@@ -4,6 +4,7 @@
  */
 import { checkGeocoderUrl } from '../diary/geocoderUrl.js';
 import { restartLookups } from './geocodeQueue.js';
+import { dropPlaceIndex } from './placeIndex.js';
 import { interruptRecording } from './recorder.js';
 import { readState, writeState } from './state.js';
 
@@ -26,6 +27,7 @@ export async function changeSettings(db, change) {
  */
 export async function deleteEverything(db) {
   await interruptRecording(db);
+  dropPlaceIndex(db);
   // With the totals' rows gone first, the triggers have nothing to update.
   await db.run('PRAGMA defer_foreign_keys = ON');
   for (const table of ['people', 'places', 'tags', 'stays', 'samples']) await db.run(`DELETE FROM ${table}`);

@@ -33,11 +33,12 @@ test.each([
   expect(await diary.searchStays({ text })).toHaveLength(Number(isFound));
 });
 
-test('a search sees a rename at once, also one made through another connection', async () => {
+test('a search sees a new place or a rename at once, also one made through another connection', async () => {
   const [{ diary }, other] = [
     await testDiary({ path: file('diary.db') }),
     await testDiary({ path: file('diary.db') }),
   ];
+  expect(await diary.searchStays({ text: 'mill' })).toEqual([]);
   await diary.addStay({ where: { ...HOME, label: 'Mill' }, startAt: at('10:00'), endAt: at('11:00') });
   const [{ placeId }] = await diary.searchStays({ text: 'mill' });
   for (const [writer, label] of [

@@ -27,7 +27,7 @@ const Result = memo(
 
 /**
  * Stays from many days, each with its date.
- * @param {Pick<Parameters<typeof List>[0], 'onMore' | 'header' | 'empty'> & { stays: Stay[], clock: Clock, onOpen: (id: string) => void }} props
+ * @param {Pick<Parameters<typeof List>[0], 'query' | 'onMore' | 'header' | 'empty'> & { stays: Stay[], clock: Clock, onOpen: (id: string) => void }} props
  */
 export function StayList({ stays, clock, onOpen, ...list }) {
   return (

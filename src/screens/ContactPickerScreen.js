@@ -84,6 +84,7 @@ export function ContactPickerScreen({ navigation, route }) {
                 />
               ) : null}
               <List
+                query={text}
                 items={rows}
                 empty={empty}
                 draw={({ heading, choice }) =>

@@ -57,6 +57,7 @@ export function PlacesListScreen({ navigation }) {
       <Loaded query={places}>
         {(all) => (
           <List
+            query={text}
             items={all.filter(({ id }) => id !== merging?.id)}
             draw={(place) => <PlaceRow place={place} onPress={() => setTapped(place)} />}
             onMore={places.more}

@@ -137,7 +137,14 @@ function Stays({ text, range, showsMap }) {
               ) : null}
             </Toolbar>
           ) : null}
-          <StayList stays={stays} clock={clock} onOpen={openStay} onMore={results.more} empty={empty} />
+          <StayList
+            query={`${text} ${range.from} ${range.to}`}
+            stays={stays}
+            clock={clock}
+            onOpen={openStay}
+            onMore={results.more}
+            empty={empty}
+          />
         </>
       )}
     </Loaded>
@@ -174,7 +181,7 @@ function People({ text, order, onOpen }) {
   }
   return (
     <Loaded query={usePeopleSearch(text, order)}>
-      {(people) => <List items={people} draw={draw} empty={empty} />}
+      {(people) => <List query={`${text} ${order}`} items={people} draw={draw} empty={empty} />}
     </Loaded>
   );
 }
