@@ -57,7 +57,7 @@ export function PlacesListScreen({ navigation }) {
       <Loaded query={places}>
         {(all) => (
           <List
-            query={text}
+            query={`${text} ${merging?.id}`}
             items={all.filter(({ id }) => id !== merging?.id)}
             draw={(place) => <PlaceRow place={place} onPress={() => setTapped(place)} />}
             onMore={places.more}
