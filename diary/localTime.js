@@ -44,6 +44,9 @@ export function offsetMin(at, timeZone) {
   }
 }
 
+/** Whole minutes, rounded down. @param {number} fromAt @param {number} toAt */
+export const minutesBetween = (fromAt, toAt) => Math.floor((toAt - fromAt) / MINUTE_MS);
+
 /** @param {number} at */
 export const floorToMinute = (at) => Math.floor(at / MINUTE_MS) * MINUTE_MS;
 

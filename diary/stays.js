@@ -3,7 +3,7 @@
  * @import { Stay } from './types.js'
  */
 import { spanText } from './format.js';
-import { MINUTE_MS, floorToMinute } from './localTime.js';
+import { MINUTE_MS, floorToMinute, minutesBetween } from './localTime.js';
 import { Refusal } from './Refusal.js';
 import { checkLength, lengthOf } from './text.js';
 
@@ -16,7 +16,7 @@ const MERGE_GAP_MS = 10 * MINUTE_MS;
  * @param {Pick<Stay, 'startAt' | 'endAt'>} stay @param {number} now
  */
 export const durationMin = ({ startAt, endAt }, now) =>
-  Math.floor((endAt === null ? Math.max(MIN_STAY_MS, now - startAt) : endAt - startAt) / MINUTE_MS);
+  minutesBetween(startAt, endAt ?? Math.max(now, startAt + MIN_STAY_MS));
 
 /** @param {string} activity */
 export const checkActivity = (activity) => checkLength(activity, MAX_ACTIVITY_LENGTH, 'An activity');

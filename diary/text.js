@@ -1,6 +1,6 @@
 import { Refusal } from './Refusal.js';
 
-export const MAX_QUERY_LENGTH = 200;
+const MAX_QUERY_LENGTH = 200;
 
 // Accents, Hebrew points and Arabic vowel marks. Marks that spell a different letter, such as Indic vowel
 // signs and Japanese voicing, stay.
@@ -39,8 +39,11 @@ export const fold = (text) =>
 /** @param {string} text */
 export const wordsOf = (text) => fold(text).split(/\s+/).filter(Boolean);
 
+/** @param {string} query */
+export const checkQuery = (query) => checkLength(query, MAX_QUERY_LENGTH, 'A search');
+
 /** The folded words that a match must all contain, from a query of bounded length. @param {string} query */
-export const queryWords = (query) => wordsOf(checkLength(query, MAX_QUERY_LENGTH, 'A search'));
+export const queryWords = (query) => wordsOf(checkQuery(query));
 
 /** @param {string} folded @param {string[]} words */
 export const hasWords = (folded, words) => words.every((word) => folded.includes(word));

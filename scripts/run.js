@@ -38,10 +38,10 @@ export async function install() {
   writeFileSync(stamp, wanted);
 }
 
-/** Bundles the app into dist/. @param {'web' | 'android' | 'ios'} platform @param {string[]} flags */
-export async function bundle(platform, ...flags) {
+/** Bundles the app into dist/. @param {'web' | 'android' | 'ios'} platform */
+export async function bundle(platform) {
   const folder = join(ROOT, 'dist', platform);
-  await runTool('expo/bin/cli', ['export', '--platform', platform, '--output-dir', folder, ...flags], {
+  await runTool('expo/bin/cli', ['export', '--platform', platform, '--output-dir', folder], {
     stdio: ['ignore', 2, 2],
   });
   return folder;

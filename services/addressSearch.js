@@ -1,6 +1,6 @@
 /** @import { Found } from './nominatimReplies' */
 import { Refusal } from '../diary/Refusal.js';
-import { MAX_QUERY_LENGTH, checkLength } from '../diary/text.js';
+import { checkQuery } from '../diary/text.js';
 import { getDiary } from './diary';
 import { language } from './environment';
 import { host } from './host';
@@ -22,7 +22,7 @@ export const forgetSearches = () => answers.clear();
 
 /** Call on submit only: the policy bans search as you type. @param {string} typed */
 export async function searchAddress(typed) {
-  const text = checkLength(typed, MAX_QUERY_LENGTH, 'A search');
+  const text = checkQuery(typed);
   if (!text) throw new Refusal('Type an address to search for.');
   const diary = await getDiary();
   const { geocoderUrl } = await diary.settings();

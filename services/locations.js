@@ -3,6 +3,7 @@ import * as Location from 'expo-location';
 import { Linking, Platform } from 'react-native';
 import { PERMISSIONS, check, checkLocationAccuracy } from 'react-native-permissions';
 import { sampleFault } from '../diary/samples.js';
+import { sampleOf } from './sampleOf';
 import { systemPermissions } from './systemPermissions';
 
 export const LOCATION_TASK = 'record-location';
@@ -37,12 +38,7 @@ let keptAt = 0;
  * @param {Location.LocationObject[]} fixes @returns {Sample[]}
  */
 export function toSamples(fixes) {
-  const samples = fixes.map(({ coords, timestamp }) => ({
-    lat: coords.latitude,
-    lon: coords.longitude,
-    accuracyM: coords.accuracy ?? NaN,
-    at: Math.floor(timestamp),
-  }));
+  const samples = fixes.map(sampleOf);
   if (isAndroid) return samples;
   return samples
     .sort((a, b) => a.at - b.at)

@@ -1,5 +1,6 @@
 import { MINUTE_MS } from '../diary/localTime.js';
 import { demo } from './demoLink';
+import { sampleOf } from './sampleOf';
 import { systemPermissions } from './systemPermissions';
 
 /** @type {import('./twins').Locations} */
@@ -14,16 +15,7 @@ export const locations = {
   async watch(onSamples) {
     let isWatching = true;
     /** @param {GeolocationPosition} position */
-    const onFix = ({ coords, timestamp }) =>
-      isWatching &&
-      onSamples([
-        {
-          lat: coords.latitude,
-          lon: coords.longitude,
-          accuracyM: coords.accuracy,
-          at: Math.floor(timestamp),
-        },
-      ]);
+    const onFix = (position) => isWatching && onSamples([sampleOf(position)]);
     const onError = () => isWatching && onSamples([]);
     const options = { enableHighAccuracy: true, maximumAge: 0 };
     const watchId = navigator.geolocation.watchPosition(onFix, onError, options);

@@ -1,8 +1,7 @@
 /** @import { Day, Stay } from '../../diary/types.js' */
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { durationText, relativeDayText, zoneNote } from '../../diary/format.js';
-import { clockText, dayOf, endWall, startWall } from '../../diary/localTime.js';
-import { durationMin } from '../../diary/stays.js';
+import { clockText, dayOf, endWall, minutesBetween, startWall } from '../../diary/localTime.js';
 import { StayCard } from './StayCard';
 import { Text } from './Text';
 import { useColours } from './theme';
@@ -18,9 +17,7 @@ export function DayRail({ day, stays, clock, numbered, silence, onOpen }) {
   return stays.map((stay, index) => {
     const [start, end] = [startWall(stay), endWall(stay, clock.now)];
     const next = stays[index + 1];
-    const gapMin = next
-      ? durationMin({ startAt: stay.endAt ?? next.startAt, endAt: next.startAt }, clock.now)
-      : 0;
+    const gapMin = next && stay.endAt !== null ? minutesBetween(stay.endAt, next.startAt) : 0;
     const notes = [
       dayOf(start) < day && `from ${relativeDayText(dayOf(start), day)}`,
       stay.endAt !== null && dayOf(end) > day && `until ${relativeDayText(dayOf(end), day)}`,

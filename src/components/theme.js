@@ -70,8 +70,6 @@ const paperTheme = (base, colours, inverse) => ({
     inversePrimary: inverse.accent,
     outline: colours.edge,
     error: colours.danger,
-    backdrop: 'rgba(23, 19, 17, 0.6)',
-    elevation: { ...base.colors.elevation, level3: colours.card },
   },
 });
 

@@ -68,6 +68,5 @@ export function useAppLife() {
     };
   }, [dispatch, isOpened]);
 
-  // Once the diary is open, a failed read shows on the screen that it concerns.
-  return { ...settings, error: isOpened ? undefined : settings.error };
+  return settings;
 }

@@ -5,9 +5,9 @@ import { Avatar } from '../components/Avatar';
 import { Button } from '../components/Button';
 import { DateButton, DatePair } from '../components/DateButton';
 
-import { IconButton } from '../components/IconButton';
 import { List } from '../components/List';
 import { Loaded } from '../components/Loaded';
+import { MapToggle } from '../components/MapToggle';
 import { Message } from '../components/Message';
 import { Row } from '../components/Row';
 import { Screen } from '../components/Screen';
@@ -50,16 +50,7 @@ export function SearchScreen({ navigation }) {
           label={isPlaces ? 'Place name or address' : 'Contact name'}
           initial={query}
           onSearch={(text) => setTexts({ ...texts, [tab]: text })}
-          after={
-            isPlaces ? (
-              <IconButton
-                icon={showsMap ? 'map' : 'map-outline'}
-                label={showsMap ? 'Hide map' : 'Show map'}
-                active={showsMap}
-                onPress={() => setShowsMap(!showsMap)}
-              />
-            ) : null
-          }
+          after={isPlaces ? <MapToggle isShown={showsMap} onChange={setShowsMap} /> : null}
         />
         {isPlaces ? (
           <RangeFields range={range} onChange={setRange} />

@@ -8,6 +8,7 @@ import { DayHeadline } from '../components/DayHeadline';
 import { DayRail } from '../components/DayRail';
 import { IconButton } from '../components/IconButton';
 import { Loaded } from '../components/Loaded';
+import { MapToggle } from '../components/MapToggle';
 import { Message } from '../components/Message';
 import { Screen } from '../components/Screen';
 import { StayMap, pinsOf } from '../components/StayMap';
@@ -40,12 +41,7 @@ export function TimelineScreen({ navigation }) {
             <Button label="Today" name="Go to today" onPress={() => show(clock.today)} />
           )}
         </View>
-        <IconButton
-          icon={showsMap ? 'map' : 'map-outline'}
-          label={showsMap ? 'Hide map' : 'Show map'}
-          active={showsMap}
-          onPress={() => setShowsMap(!showsMap)}
-        />
+        <MapToggle isShown={showsMap} onChange={setShowsMap} />
         <IconButton icon="magnify" label="Search" onPress={() => navigation.navigate('Search')} />
         <IconButton icon="cog-outline" label="Settings" onPress={openSettings} />
       </View>
